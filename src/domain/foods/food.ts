@@ -33,9 +33,15 @@ export interface Food {
   name: string;
   category: FoodCategory;
   densityGPerMl: number | null;
-  /** The name and its synonyms. */
+  /**
+   * The name, then its synonyms and aliases, separated by `|`. An alias starts with `~`: it is searched and matched
+   * like a synonym, but never displayed. Example: `Plain flour|All-purpose flour|~flour`.
+   */
   searchKey: string;
   /** The USDA SR28 NDB number that `densityGPerMl` comes from. */
   usdaNumber: string | null;
+  /** True for a pourable liquid that a metric recipe measures in millilitres. */
   isLiquid: boolean;
+  /** How often recipes use the food, from 0 (rarely) to 3 (most often). Ranks search results. */
+  popularity: number;
 }

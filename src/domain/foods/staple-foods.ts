@@ -1,0 +1,23 @@
+/** The foods that the ingredient picker offers for an empty query, in display order. */
+export const STAPLE_FOOD_IDS: readonly string[] = [
+  'egg',
+  'butter',
+  'plain-flour',
+  'milk',
+  'caster-sugar',
+  'salt',
+  'black-pepper',
+  'olive-oil',
+  'onion',
+  'garlic',
+  'tomato',
+  'carrot',
+  'potato',
+  'lemon',
+  'chicken-breast',
+  'cheddar',
+  'double-cream',
+  'baking-powder',
+  'vanilla-extract',
+  'water',
+];
