@@ -1,0 +1,41 @@
+import { extractMeasurements } from 'parse-ingredient';
+
+import { MEASURED_UNIT_DEFINITIONS } from './unit-words';
+
+/** A number or range followed by a unit of weight, volume or length. */
+export interface Measurement {
+  text: string;
+  /** parse-ingredient's id, such as "tablespoon". */
+  unitId: string;
+  isLength: boolean;
+  startIndex: number;
+  endIndex: number;
+}
+
+const SCAN_OPTIONS = { additionalUOMs: MEASURED_UNIT_DEFINITIONS, measurementUnits: 'convertible' } as const;
+
+/** parse-ingredient needs whitespace on both sides of a number, which "2x400g" and "150g/5oz" lack. */
+const MISSING_SPACE_PATTERN = /[\d¼-¾⅐-⅞](?=[a-z])|(?:[a-z]\.? ?\/|[x×*+=|≈])(?=\.?[\d¼-¾⅐-⅞])/gi;
+
+/** Locates the measurements in `text`, in order. Indices refer to `text` as given. */
+export function scanMeasurements(text: string): Measurement[] {
+  const insertedIndices: number[] = [];
+  const spacedText = text.replace(/\s/g, ' ').replace(MISSING_SPACE_PATTERN, (match: string, index: number) => {
+    insertedIndices.push(index + match.length + insertedIndices.length);
+    return `${match} `;
+  });
+  const getSourceIndex = (spacedIndex: number): number =>
+    spacedIndex - insertedIndices.filter((index) => index < spacedIndex).length;
+
+  return extractMeasurements(spacedText, SCAN_OPTIONS).map((measurement) => {
+    const startIndex = getSourceIndex(measurement.startIndex);
+    const endIndex = getSourceIndex(measurement.endIndex);
+    return {
+      text: text.slice(startIndex, endIndex),
+      unitId: measurement.unitOfMeasureID,
+      isLength: measurement.unitType === 'length',
+      startIndex,
+      endIndex,
+    };
+  });
+}
