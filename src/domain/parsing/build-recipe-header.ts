@@ -1,0 +1,53 @@
+import { MAX_TAGLINE_LENGTH } from '../recipes/limits';
+import { parseDetailLine, type RecipeDetail } from './parse-detail-line';
+import { findSentenceEndIndex } from './split-text';
+
+interface RecipeHeader {
+  title: string;
+  tagline: string;
+  servings: number | null;
+  yieldLabel: string;
+  /** The paragraphs that `tagline` has no room for. */
+  overflow: string[];
+}
+
+const DETAIL_SEPARATOR = ' · ';
+const TITLE_YIELD_PATTERN = /^(.+?) ?(?:\((.+)\)|[,–—-] ((?:serves|makes) .+))$/i;
+
+/** Takes the yield out of a title such as "Scones (makes 8)". */
+function splitTitle(titleText: string): { title: string; titleDetails: RecipeDetail[] } {
+  const text = titleText.replace(/^(?:title|recipe): /i, '').replace(/ ?:$/, '');
+  const [, title = '', suffix = ''] = TITLE_YIELD_PATTERN.exec(text) ?? [];
+  const titleDetails = parseDetailLine(suffix);
+  return { title: titleDetails.length > 0 ? title : text, titleDetails };
+}
+
+/** The tagline takes the opening sentences that fit, and then the times if there is room. */
+export function buildRecipeHeader(titleText: string, paragraphs: string[], bodyDetails: RecipeDetail[]): RecipeHeader {
+  const { title, titleDetails } = splitTitle(titleText);
+  const details = [...titleDetails, ...bodyDetails];
+  const yieldDetail = details.find((detail) => detail.recipeYield !== null);
+  const detailText = details
+    .filter((detail) => detail !== yieldDetail || !detail.isYieldComplete)
+    .map((detail) => detail.text)
+    .join(DETAIL_SEPARATOR);
+
+  const [firstParagraph = '', ...otherParagraphs] = paragraphs;
+  const summaryEndIndex = findSentenceEndIndex(firstParagraph, MAX_TAGLINE_LENGTH);
+  const summary = firstParagraph.slice(0, summaryEndIndex);
+  const fullTagline = [summary, detailText].filter(Boolean).join(DETAIL_SEPARATOR);
+  const hasRoomForDetails = fullTagline.length <= MAX_TAGLINE_LENGTH;
+  const overflow = [
+    firstParagraph.slice(summaryEndIndex).trim(),
+    ...otherParagraphs,
+    hasRoomForDetails ? '' : detailText,
+  ];
+
+  return {
+    title,
+    tagline: hasRoomForDetails ? fullTagline : summary,
+    servings: yieldDetail?.recipeYield?.servings ?? null,
+    yieldLabel: yieldDetail?.recipeYield?.yieldLabel ?? '',
+    overflow: overflow.filter(Boolean),
+  };
+}

@@ -1,0 +1,106 @@
+import { FOODS } from '../foods/food-database';
+import { matchFood } from '../foods/match-food';
+import { UNITS, type UnitSystem } from '../quantities/units';
+import { MAX_NOTE_LENGTH, MAX_ROW_COUNT, MAX_ROW_TEXT_LENGTH } from '../recipes/limits';
+import type { RowContent } from '../recipes/row';
+import { createFailure, createSuccess, type Result } from '../result';
+import { buildRecipeHeader } from './build-recipe-header';
+import { type Block, classifyLines, joinBlockText } from './classify-lines';
+import { inferUnitSystem } from './infer-unit-system';
+import { isDoubtfulIngredient } from './is-doubtful-ingredient';
+import { type ParsedIngredient, parseIngredientLine } from './parse-ingredient-line';
+import { type Section, splitSections } from './split-sections';
+import { splitText } from './split-text';
+
+export const MAX_RECIPE_TEXT_LENGTH = 50_000;
+
+export type ParsedRow = RowContent & { needsReview: boolean };
+
+export interface ParsedRecipe {
+  /** Empty when the text has none. */
+  title: string;
+  tagline: string;
+  servings: number | null;
+  /** Empty for servings. */
+  yieldLabel: string;
+  unitSystem: UnitSystem;
+  rows: ParsedRow[];
+}
+
+interface ParseOptions {
+  /** Null infers the system from the text. */
+  unitSystem: UnitSystem | null;
+  /** Applies when `unitSystem` is null and the text gives no evidence. */
+  defaultUnitSystem: UnitSystem;
+}
+
+interface Item {
+  kind: Block['kind'];
+  text: string;
+  ingredient: ParsedIngredient | null;
+}
+
+const NOTES_HEADING = 'Notes';
+
+function createTextRows(kind: 'heading' | 'step', text: string, needsReview = false): ParsedRow[] {
+  return splitText(text, MAX_ROW_TEXT_LENGTH).map((chunk) => ({ kind, text: chunk, colour: null, needsReview }));
+}
+
+function createRows({ kind, text, ingredient }: Item, unitSystem: UnitSystem): ParsedRow[] {
+  if (kind === 'heading') return createTextRows('heading', text.replace(/ ?:$/, ''));
+  if (kind === 'step') return createTextRows('step', text);
+  if (ingredient === null) return [];
+  if (ingredient.note.length > MAX_NOTE_LENGTH) return createTextRows('step', text, true);
+
+  const foodId = matchFood(FOODS, ingredient.name, unitSystem)?.id ?? null;
+  const needsReview = isDoubtfulIngredient(ingredient);
+  return [{ kind: 'ingredient', text: '', colour: null, ...ingredient, foodId, needsReview }];
+}
+
+/** Lists the blocks in row order, in which equipment and notes from above the method follow it. */
+function listBlocks(sections: Section[]): Block[] {
+  const sectionKinds = new Set(sections.map((section) => section.kind));
+  return [
+    ...sections.filter((section) => section.kind !== 'notes'),
+    ...sections.filter((section) => section.kind === 'notes'),
+  ].flatMap((section) => classifyLines(section, sectionKinds));
+}
+
+function parseItem(kind: Block['kind'], text: string, unitSystem: UnitSystem): Item {
+  return { kind, text, ingredient: kind === 'ingredient' ? parseIngredientLine(text, unitSystem) : null };
+}
+
+function appendNotes(rows: ParsedRow[], noteRows: ParsedRow[]): ParsedRow[] {
+  const lastHeading = rows.filter((row) => row.kind === 'heading').at(-1);
+  const needsHeading = noteRows.length > 0 && rows.length > 0 && !/notes?$/i.test(lastHeading?.text ?? '');
+  return [...rows, ...(needsHeading ? createTextRows('heading', NOTES_HEADING) : []), ...noteRows];
+}
+
+/** Parses a pasted recipe. No text is dropped or truncated, and every field is within the recipe limits. */
+export function parseRecipeText(
+  text: string,
+  options: ParseOptions,
+): Result<ParsedRecipe, 'empty' | 'text-too-long' | 'too-many-rows'> {
+  if (text.length > MAX_RECIPE_TEXT_LENGTH) return createFailure('text-too-long');
+  const { sections, details, pageControls } = splitSections(text);
+  const blocks = listBlocks(sections);
+  if (blocks.length + details.length + pageControls.length === 0) return createFailure('empty');
+
+  const assumedSystem = options.unitSystem ?? options.defaultUnitSystem;
+  const items = blocks.map((block) => parseItem(block.kind, joinBlockText(block), assumedSystem));
+  const units = items.flatMap((item) => item.ingredient?.unit ?? []);
+  const unitSystem = options.unitSystem ?? inferUnitSystem(units, text, options.defaultUnitSystem);
+  const bodyRows = items.flatMap((item) => {
+    // Only volumes differ between systems.
+    const isStale = unitSystem !== assumedSystem && UNITS[item.ingredient?.unit ?? 'count'].dimension === 'volume';
+    return createRows(isStale ? parseItem(item.kind, item.text, unitSystem) : item, unitSystem);
+  });
+
+  const listTexts = (kind: Block['kind']): string[] => items.flatMap((item) => (item.kind === kind ? item.text : []));
+  const { overflow, ...header } = buildRecipeHeader(listTexts('title')[0] ?? '', listTexts('description'), details);
+  const rows = appendNotes(bodyRows, [
+    ...overflow.flatMap((paragraph) => createTextRows('step', paragraph)),
+    ...createTextRows('step', pageControls.join(' · '), true),
+  ]);
+  return rows.length > MAX_ROW_COUNT ? createFailure('too-many-rows') : createSuccess({ ...header, unitSystem, rows });
+}

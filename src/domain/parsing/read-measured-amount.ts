@@ -1,0 +1,130 @@
+import { createAmount, mapRange, type NumericAmount, type QuantityRange } from '../quantities/amount';
+import { convertToUnit, convertValue } from '../quantities/convert-amount';
+import { parseQuantityField } from '../quantities/parse-quantity-field';
+import { isWithinTolerance } from '../quantities/rounding';
+import type { UnitCode, UnitSystem } from '../quantities/units';
+import { LineReader } from './line-reader';
+import { findUnitEquivalent } from './unit-words';
+import { APPROXIMATION, DIGIT, FILL_WORD } from './vocabulary';
+
+/** The smaller units that can follow each unit with no joining word, as in "1 lb 4 oz". */
+const SUBUNITS: Partial<Record<UnitCode, UnitCode[]>> = {
+  lb: ['oz'],
+  kg: ['g'],
+  l: ['ml'],
+  uk_pint: ['uk_fl_oz'],
+  us_pint: ['us_fl_oz'],
+  us_cup: ['us_tbsp', 'us_tsp'],
+  tbsp: ['tsp'],
+  us_tbsp: ['us_tsp'],
+};
+
+/** The unit factors are rounded, so a US cup is 16 US tbsp only to this precision. */
+const UNIT_RATIO_TOLERANCE = 1e-4;
+/** Authors round their own conversions, as in "10g (½oz)". */
+const SECOND_AMOUNT_TOLERANCE = 0.45;
+
+const QUALIFIERS = `(?:(?:${APPROXIMATION}|${FILL_WORD}|a(?= )) ?)*`;
+const QUALIFIERS_PATTERN = new RegExp(`^(?:or |= ?)?${QUALIFIERS}`, 'i');
+const SECOND_AMOUNT_SEPARATOR_PATTERN = new RegExp(String.raw`^(?:[/|=,–-]|or\b)? ?${QUALIFIERS}`, 'i');
+const STICKS_PATTERN = new RegExp(String.raw`^${DIGIT}(?:${DIGIT}|[ ./-])*sticks?\b`, 'i');
+const SLASHED_NUMBER_PATTERN = new RegExp(`^/${DIGIT}+(?= )`);
+
+/** Parses a number or range from a pasted line, where "1,000" is one thousand. Returns null when it is invalid. */
+export function parsePastedQuantity(text: string): QuantityRange | null {
+  // "11/2" is usually "1 1/2" with its space lost.
+  if (/\d\d[/⁄]\d(?!\d)/.test(text)) return null;
+  const result = parseQuantityField(text.replace(/\b([1-9]\d{0,2}),(?=\d{3}\b)/g, '$1').replace(/ or /i, ' to '));
+  if (!result.ok || result.value.quantity === null) return null;
+  const { quantity, quantityMax } = result.value;
+  return quantityMax === undefined ? { quantity } : { quantity, quantityMax };
+}
+
+function readSingleAmount(reader: LineReader, unitSystem: UnitSystem): NumericAmount | null {
+  return reader.tryRead(() => {
+    const measurement = reader.readMeasurement();
+    const equivalent = measurement && findUnitEquivalent(measurement.unitId, unitSystem);
+    if (!measurement || !equivalent) return null;
+
+    // Only grams and millilitres come in thousands: "1,250 kg" is 1.25 kg.
+    const hasDecimalComma = measurement.unitId !== 'gram' && measurement.unitId !== 'milliliter';
+    const { quantityText } = measurement;
+    const range = parsePastedQuantity(hasDecimalComma ? quantityText.replace(/,/g, '.') : quantityText);
+    return range && { ...createAmount(0, equivalent.unit), ...mapRange(range, (value) => value * equivalent.factor) };
+  });
+}
+
+function addAmounts(first: NumericAmount, secondQuantity: number, secondUnit: UnitCode): NumericAmount {
+  const exactRatio = convertValue(1, first.unit, secondUnit);
+  const integerRatio = Math.round(exactRatio);
+  const ratio = isWithinTolerance(exactRatio, integerRatio, UNIT_RATIO_TOLERANCE) ? integerRatio : exactRatio;
+  // Scales and jugs are marked in ounces, whereas cups and spoons come in fractions.
+  return secondUnit.endsWith('oz')
+    ? createAmount(first.quantity * ratio + secondQuantity, secondUnit)
+    : createAmount(first.quantity + secondQuantity / ratio, first.unit);
+}
+
+function readAddition(reader: LineReader, first: NumericAmount, unitSystem: UnitSystem): NumericAmount | null {
+  const operator = reader.read(/^(?:(?:plus|and|minus|less)\b|[+&])/i);
+  const second = readSingleAmount(reader, first.unit === 'us_cup' ? 'us' : unitSystem);
+  const converted = second && convertToUnit(second, first.unit, null);
+  if (!second || !converted || first.quantityMax !== undefined || second.quantityMax !== undefined) return null;
+
+  const isSubunit =
+    SUBUNITS[first.unit]?.includes(second.unit) === true && first.quantity >= 1 && converted.quantity < 0.99;
+  if (operator === null && !isSubunit) return null;
+  const sum = addAmounts(first, /minus|less/i.test(operator ?? '') ? -second.quantity : second.quantity, second.unit);
+  return sum.quantity > 0 ? sum : null;
+}
+
+function readCompoundAmount(reader: LineReader, unitSystem: UnitSystem): NumericAmount | null {
+  const readAdditions = (amount: NumericAmount): NumericAmount => {
+    const sum = reader.tryRead(() => readAddition(reader, amount, unitSystem));
+    return sum === null ? amount : readAdditions(sum);
+  };
+  const first = readSingleAmount(reader, unitSystem);
+  return first && readAdditions(first);
+}
+
+/** Reads the end of a range whose bounds each have a unit: "750g-1kg". */
+function readUpperBound(reader: LineReader, lower: NumericAmount, unitSystem: UnitSystem): NumericAmount | null {
+  const separator = reader.read(/^(?:[-–—]|(?:to|or)\b)/i);
+  const upper = separator === null ? null : readCompoundAmount(reader, unitSystem);
+  const quantityMax = upper && convertToUnit(upper, lower.unit, null)?.quantity;
+  if (!upper || !quantityMax) return null;
+
+  // "100g - 4oz" is one amount twice.
+  const minRatio = upper.unit === lower.unit || separator === 'to' ? 1 : 1.2;
+  return quantityMax > lower.quantity * minRatio ? { ...lower, quantityMax } : null;
+}
+
+function skipSecondAmounts(reader: LineReader, unitSystem: UnitSystem): void {
+  const readSecondAmount = (): NumericAmount | string | null => {
+    const separator = reader.read(SECOND_AMOUNT_SEPARATOR_PATTERN);
+    return readCompoundAmount(reader, unitSystem) ?? (separator === '' ? null : reader.read(STICKS_PATTERN));
+  };
+  while (reader.tryRead(readSecondAmount) !== null);
+  reader.read(SLASHED_NUMBER_PATTERN);
+}
+
+/** Reads a weight or volume, and discards restatements that follow it, such as the "/5½oz" of "150g/5½oz". */
+export function readMeasuredAmount(reader: LineReader, unitSystem: UnitSystem): NumericAmount | null {
+  const lower = readCompoundAmount(reader, unitSystem);
+  if (lower === null) return null;
+  const amount = reader.tryRead(() => readUpperBound(reader, lower, unitSystem)) ?? lower;
+  skipSecondAmounts(reader, unitSystem);
+  return amount;
+}
+
+/** True when all of `text` restates the weight or volume `amount` in other units: "about 240 ml", "2 sticks". */
+export function isSecondAmount(text: string, amount: NumericAmount, unitSystem: UnitSystem): boolean {
+  const reader = new LineReader(text);
+  reader.read(QUALIFIERS_PATTERN);
+  const second = readMeasuredAmount(reader, unitSystem);
+  if (second === null && reader.read(STICKS_PATTERN) === null) return false;
+  skipSecondAmounts(reader, unitSystem);
+  if (!/^(?:(?:in )?total)?$/i.test(reader.remainder) || second?.unit === amount.unit) return false;
+
+  const converted = second && convertToUnit(second, amount.unit, null);
+  return converted === null || isWithinTolerance(amount.quantity, converted.quantity, SECOND_AMOUNT_TOLERANCE);
+}
