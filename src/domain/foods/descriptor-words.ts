@@ -10,5 +10,5 @@ const DESCRIPTORS_BY_TOPIC = {
   portion: 'leaf leaves sprig sprigs wedges halves pieces chunks strips spears florets fillet fillets steak steaks',
 };
 
-/** Normalised words that qualify a food without naming it. A query that finds nothing is retried without them. */
+/** Normalised words that qualify a food without naming it. A search result need not contain them. */
 export const DESCRIPTOR_WORDS: ReadonlySet<string> = new Set(Object.values(DESCRIPTORS_BY_TOPIC).join(' ').split(' '));

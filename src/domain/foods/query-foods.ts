@@ -6,8 +6,9 @@ import { listNormalisedTerms, listTermLabels } from './search-key';
 
 const MAX_RESULT_COUNT = 50;
 
-/** `exactMatch` and `substringMatch` each outweigh all the other weights together. */
+/** The first three weights form tiers: each outweighs the sum of all the weights after them. */
 const SCORE_WEIGHTS = {
+  missingDescriptor: -12_000,
   exactMatch: 10_000,
   substringMatch: -10_000,
   wholeWords: 250,
@@ -50,22 +51,32 @@ const getSearchTerms = cachePerFoods((foods) => {
   return terms;
 });
 
-/** Returns null unless every one of `queryWords` occurs in the term. */
-function scoreTerm({ paddedText, baseScore }: SearchTerm, queryWords: QueryWord[]): number | null {
+/** Returns null if the term lacks any of `requiredWords`, which is a subset of `queryWords`. */
+function scoreTerm(
+  { paddedText, baseScore }: SearchTerm,
+  queryWords: QueryWord[],
+  requiredWords: QueryWord[],
+): number | null {
+  let matchedCount = 0;
   let hasOnlyWholeWords = true;
   let hasSubstringMatch = false;
   let matchesFirstWord = false;
   for (const queryWord of queryWords) {
     const pattern = findMatchingPattern(paddedText, queryWord);
-    if (!pattern) return null;
-    hasOnlyWholeWords &&= pattern.kind === 'word';
-    hasSubstringMatch ||= pattern.kind === 'substring';
-    matchesFirstWord ||= paddedText.startsWith(pattern.literal);
+    if (pattern) {
+      matchedCount += 1;
+      hasOnlyWholeWords &&= pattern.kind === 'word';
+      hasSubstringMatch ||= pattern.kind === 'substring';
+      matchesFirstWord ||= paddedText.startsWith(pattern.literal);
+    } else if (requiredWords.includes(queryWord)) {
+      return null;
+    }
   }
 
-  const isExactMatch = hasOnlyWholeWords && paddedText.trim().split(' ').length === queryWords.length;
+  const isExactMatch = hasOnlyWholeWords && paddedText.trim().split(' ').length === matchedCount;
   return (
     baseScore +
+    (queryWords.length - matchedCount) * SCORE_WEIGHTS.missingDescriptor +
     (isExactMatch ? SCORE_WEIGHTS.exactMatch : 0) +
     (hasSubstringMatch ? SCORE_WEIGHTS.substringMatch : 0) +
     (hasOnlyWholeWords ? SCORE_WEIGHTS.wholeWords : 0) +
@@ -73,17 +84,23 @@ function scoreTerm({ paddedText, baseScore }: SearchTerm, queryWords: QueryWord[
   );
 }
 
+/** Descriptors are optional, unless the query has no other word ("fillet steak"). */
+function selectRequiredWords(queryWords: QueryWord[]): QueryWord[] {
+  const foodWords = queryWords.filter(({ text }) => !DESCRIPTOR_WORDS.has(text));
+  return foodWords.length > 0 ? foodWords : queryWords;
+}
+
 /** Returns the best-scoring term of each food that matches, unsorted. */
 function findBestMatches(terms: SearchTerm[], queryWords: QueryWord[]): TermMatch[] {
-  if (queryWords.length === 0) return [];
-
-  const candidates = queryWords.reduce(
+  const requiredWords = selectRequiredWords(queryWords);
+  const candidates = requiredWords.reduce(
     (remaining, { requiredLiteral }) => remaining.filter((term) => term.paddedText.includes(requiredLiteral)),
     terms,
   );
+
   const matchesByFood = new Map<Food, TermMatch>();
   for (const term of candidates) {
-    const score = scoreTerm(term, queryWords);
+    const score = scoreTerm(term, queryWords, requiredWords);
     const bestScore = matchesByFood.get(term.food)?.score ?? Number.NEGATIVE_INFINITY;
     if (score !== null && score > bestScore) matchesByFood.set(term.food, { term, score });
   }
@@ -98,14 +115,7 @@ export function queryFoods(foods: readonly Food[], query: string): Food[] {
   const queryWords = parseQueryWords(query);
   if (queryWords.length === 0) return [];
 
-  const terms = getSearchTerms(foods);
-  let matches = findBestMatches(terms, queryWords);
-  if (matches.length === 0) {
-    const foodWords = queryWords.filter(({ text }) => !DESCRIPTOR_WORDS.has(text));
-    matches = findBestMatches(terms, foodWords);
-  }
-
-  return matches
+  return findBestMatches(getSearchTerms(foods), queryWords)
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_RESULT_COUNT)
     .map(({ term }) => ({ ...term.food, name: term.displayName }));
