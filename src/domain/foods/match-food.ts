@@ -3,15 +3,12 @@ import { listInflections } from '../text/list-inflections';
 import { normaliseSearchText } from '../text/normalise-search-text';
 import { cachePerFoods } from './cache-per-foods';
 import type { Food } from './food';
+import { listFoodTerms } from './food-terms';
 import { FOOD_IDS_BY_REGIONAL_NAME } from './regional-names';
-import { listNormalisedTerms } from './search-key';
 
 const getFoodsByTerm = cachePerFoods((foods) => {
-  const termsByFood = listNormalisedTerms(foods);
   const foodsByTerm = new Map<string, Food>();
-  foods.forEach((food, foodIndex) => {
-    termsByFood[foodIndex]?.forEach((term) => foodsByTerm.set(term, food));
-  });
+  listFoodTerms(foods).forEach((term) => foodsByTerm.set(term.normalisedText, term.food));
   return foodsByTerm;
 });
 

@@ -32,18 +32,14 @@ function findCommonPrefix(first: string, second: string): string {
 }
 
 function createQueryWord(text: string): QueryWord {
-  const prefixPattern: WordPattern = { kind: 'prefix', literal: ` ${text}` };
-  const createWordPattern = (word: string): WordPattern => ({ kind: 'word', literal: padText(word) });
-  if (text.length < MIN_SUBSTRING_LENGTH) {
-    return { text, patterns: [createWordPattern(text), prefixPattern], requiredLiteral: prefixPattern.literal };
-  }
+  const isShort = text.length < MIN_SUBSTRING_LENGTH;
+  const wordForms = isShort ? [text] : listInflections(text);
+  const patterns = wordForms.map((form): WordPattern => ({ kind: 'word', literal: padText(form) }));
+  patterns.push({ kind: 'prefix', literal: ` ${text}` });
+  if (isShort) return { text, patterns, requiredLiteral: ` ${text}` };
 
-  const inflections = listInflections(text);
-  return {
-    text,
-    patterns: [...inflections.map(createWordPattern), prefixPattern, { kind: 'substring', literal: text }],
-    requiredLiteral: inflections.reduce(findCommonPrefix),
-  };
+  patterns.push({ kind: 'substring', literal: text });
+  return { text, patterns, requiredLiteral: wordForms.reduce(findCommonPrefix) };
 }
 
 export function parseQueryWords(query: string): QueryWord[] {
