@@ -38,3 +38,7 @@ export function mapRange(range: QuantityRange, mapValue: (value: number) => numb
   const quantity = mapValue(range.quantity);
   return range.quantityMax === undefined ? { quantity } : { quantity, quantityMax: mapValue(range.quantityMax) };
 }
+
+export function exceedsQuantityLimit(amount: Pick<Amount, 'quantity' | 'quantityMax'>): boolean {
+  return (amount.quantityMax ?? amount.quantity ?? 0) > MAX_QUANTITY;
+}

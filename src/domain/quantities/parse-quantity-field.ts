@@ -1,5 +1,5 @@
 import { createFailure, createSuccess, type Result } from '../result';
-import { type Amount, MAX_QUANTITY, MAX_QUANTITY_TEXT_LENGTH, type QuantityRange } from './amount';
+import { type Amount, exceedsQuantityLimit, MAX_QUANTITY_TEXT_LENGTH, type QuantityRange } from './amount';
 import { normaliseNumberText, type NumberError, parseQuantity } from './parse-quantity';
 
 export type QuantityFieldError = NumberError | 'descending-range' | 'quantity-too-large' | 'quantity-text-too-long';
@@ -38,6 +38,6 @@ export function parseQuantityField(text: string): Result<QuantityFields, Quantit
 
   const range = parseRange(normalised.replace(/ ?- ?/g, '-'));
   if (!range.ok) return range;
-  if ((range.value.quantityMax ?? range.value.quantity) > MAX_QUANTITY) return createFailure('quantity-too-large');
+  if (exceedsQuantityLimit(range.value)) return createFailure('quantity-too-large');
   return createSuccess({ ...range.value, quantityText: null });
 }

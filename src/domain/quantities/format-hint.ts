@@ -1,0 +1,54 @@
+import { type Amount, createAmount, hasQuantity, type NumericAmount } from './amount';
+import { convertValue } from './convert-amount';
+import { formatMeasurement, type FormatOptions, roundQuantityForDisplay } from './format-measurement';
+import { isWithinTolerance } from './rounding';
+import { type HintTerms, selectHintTerms } from './select-hint-terms';
+import { UNITS } from './units';
+
+/** A hint that differs from the amount by more than this starts with "about". */
+const EXACT_HINT_TOLERANCE = 0.005;
+
+interface BoundHint {
+  terms: HintTerms;
+  text: string;
+  isExact: boolean;
+}
+
+function createBoundHint(bound: NumericAmount, options: FormatOptions): BoundHint {
+  const terms = selectHintTerms(bound, options);
+  const total = terms.reduce(
+    (sum, term) =>
+      sum + convertValue(roundQuantityForDisplay(term, options.showFractions).value, term.unit, bound.unit),
+    0,
+  );
+  const separator = UNITS[bound.unit].dimension === 'mass' ? ' ' : ' + ';
+  const text = terms.map((term) => formatMeasurement(term, options)).join(separator);
+  return { terms, text, isExact: isWithinTolerance(bound.quantity, total, EXACT_HINT_TOLERANCE) };
+}
+
+function joinBoundHints(lower: BoundHint, upper: BoundHint, options: FormatOptions): string {
+  if (lower.text === upper.text) return lower.text;
+  const [first, second, ...remainingTerms] = [...lower.terms, ...upper.terms];
+  if (first && first.unit === second?.unit && remainingTerms.length === 0) {
+    return formatMeasurement({ ...first, quantityMax: second.quantity }, options);
+  }
+  return `${lower.text} to ${upper.text}`;
+}
+
+/** Formats what a cook would measure `amount` with, or returns null when `formatMeasurement` already says it. */
+export function formatHint(amount: Amount, options: FormatOptions): string | null {
+  if (!hasQuantity(amount) || amount.quantity === 0) return null;
+
+  const lower = createBoundHint(createAmount(amount.quantity, amount.unit), options);
+  const upper =
+    amount.quantityMax === undefined ? lower : createBoundHint(createAmount(amount.quantityMax, amount.unit), options);
+  if (lower.terms.length > 0 && upper.terms.length > 0) {
+    const text = joinBoundHints(lower, upper, options);
+    if (text === formatMeasurement(amount, options)) return null;
+    return lower.isExact && upper.isExact ? text : `about ${text}`;
+  }
+
+  if (amount.unrounded === undefined) return null;
+  const unroundedText = roundQuantityForDisplay({ ...amount, ...amount.unrounded }, false).text;
+  return unroundedText === roundQuantityForDisplay(amount, false).text ? null : `rounded from ${unroundedText}`;
+}
