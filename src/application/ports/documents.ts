@@ -1,0 +1,4 @@
+export interface Documents {
+  /** Resolves to the picked file's URI, or to null when cancelled. */
+  pickFile: () => Promise<string | null>;
+}
