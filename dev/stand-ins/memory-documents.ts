@@ -1,0 +1,5 @@
+import type { Documents } from '@/application/ports/documents';
+
+export function createMemoryDocuments(): Documents {
+  return { pickFile: () => Promise.resolve(null) };
+}

@@ -1,0 +1,62 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { App } from '@/presentation/app';
+
+import type { LibrarySeed } from '../sample-library';
+import { createTestDependencies, type TestDependencies } from './test-dependencies';
+
+const PHONE_WINDOW = { width: 390, height: 844 };
+export const TABLET_WINDOW = { width: 1194, height: 834 };
+
+/** Longer than any sheet or toast animation. */
+const ANIMATION_TIMEOUT_MS = 400;
+
+interface RenderOptions extends LibrarySeed {
+  window?: { width: number; height: number };
+  /** Replaces individual stand-in ports. */
+  dependencies?: Partial<TestDependencies>;
+}
+
+/** Advances Jest's fake timers and flushes the resulting promises and renders. */
+export async function advanceTime(durationMs = ANIMATION_TIMEOUT_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the whole app, with real stores and navigation, over stand-in ports. */
+export async function renderApp({ window = PHONE_WINDOW, dependencies: overrides, ...seed }: RenderOptions = {}) {
+  const dependencies = { ...createTestDependencies(seed), ...overrides };
+  await act(() => Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } }));
+
+  async function launchApp() {
+    await render(<App dependencies={dependencies} />);
+    await advanceTime();
+  }
+
+  async function restartApp() {
+    await screen.unmount();
+    await launchApp();
+  }
+
+  await launchApp();
+  return { ...dependencies, restartApp };
+}
+
+export async function pressByRole(role: string, name: string | RegExp) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressByRole('button', name);
+}
+
+export async function fillField(label: string | RegExp, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Opens Recipe View from the list. */
+export function openRecipe(title: string) {
+  return pressButton(new RegExp(`^${title},`));
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import { AppText } from './app-text';
+
+interface IngredientTextsProps {
+  name: string;
+  note: string;
+  hint: string | null;
+  isStruckThrough?: boolean;
+}
+
+/** The texts beside a `QuantityChip`. In a wrapping row they move under a chip that leaves too little width. */
+export function IngredientTexts({ name, note, hint, isStruckThrough }: IngredientTextsProps): ReactNode {
+  return (
+    <View style={styles.texts}>
+      <AppText
+        colour={isStruckThrough ? 'textSecondary' : 'text'}
+        style={[styles.name, isStruckThrough && styles.struckThrough]}
+      >
+        {name}
+      </AppText>
+      {hint !== null && (
+        <AppText variant="caption" colour="accent" style={styles.detail}>
+          {hint}
+        </AppText>
+      )}
+      {note !== '' && (
+        <AppText variant="caption" colour="textSecondary" style={styles.detail}>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  name: { width: '100%' },
+  detail: { maxWidth: '100%' },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

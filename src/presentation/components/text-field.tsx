@@ -1,0 +1,99 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/metrics';
+import { createThemedStyles, useColours } from '../theme/theme';
+import { FONTS, TEXT_STYLES } from '../theme/typography';
+import { FieldError } from './field-error';
+
+export interface TextFieldProps extends TextInputProps {
+  /** The accessible name, and the default placeholder. */
+  label: string;
+  /** Shown under the field. */
+  error?: string;
+  /** Marks the field as invalid when its error is shown elsewhere. */
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+  frameStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const {
+    label,
+    error,
+    isInvalid = false,
+    leading,
+    trailing,
+    containerStyle,
+    frameStyle,
+    style,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
+  const styles = useStyles();
+  const colours = useColours();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={containerStyle}>
+      <View
+        style={[
+          styles.frame,
+          frameStyle,
+          isFocused && styles.focused,
+          (isInvalid || error !== undefined) && styles.invalid,
+        ]}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colours.textSecondary}
+          cursorColor={colours.accent}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          {...inputProps}
+          style={[styles.input, style]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: RADII.input,
+    borderColor: colours.fieldOutline,
+    backgroundColor: colours.surface,
+  },
+  focused: { borderColor: colours.accent, boxShadow: `0 0 0 1px ${colours.accent}` },
+  invalid: { borderColor: colours.danger, boxShadow: `0 0 0 1px ${colours.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colours.text,
+    fontFamily: FONTS.medium,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+}));

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Announces `message` to screen readers when it changes. Live regions exist only on Android. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RecipeRecord } from '@/domain/recipes/recipe';
+import type { IngredientRow } from '@/domain/recipes/row';
+import { IDENTITY_TRANSFORM } from '@/domain/recipes/transform-recipe';
+import { useRecipeStore } from '@/presentation/app-context';
+import { DisplayedRecipeContext } from '@/presentation/components/displayed-recipe';
+import { Footer } from '@/presentation/components/footer';
+import { Screen } from '@/presentation/components/screen';
+import { useIsWide } from '@/presentation/hooks/use-is-wide';
+import { type ScreenProps, useAppNavigation } from '@/presentation/navigation/routes';
+
+import { PrimaryActions } from './primary-actions';
+import { QuantityOpacityContext, useQuantityFade } from './quantity-fade';
+import { RecipeBody } from './recipe-body';
+import { RecipeToolbar } from './recipe-toolbar';
+import type { RecipeViewActions } from './recipe-view-props';
+import { ShareSheet } from './share/share-sheet';
+
+type OpenSheet = { kind: 'scale' } | { kind: 'share' } | { kind: 'conversion'; row: IngredientRow };
+
+export function RecipeViewScreen({ route }: ScreenProps<'RecipeView'>): ReactNode {
+  const record = useRecipeStore((state) => state.recordsById.get(route.params.recipeId));
+  return record && <RecipeView key={record.recipe.id} record={record} />;
+}
+
+function RecipeView({ record }: { record: RecipeRecord }): ReactNode {
+  const { recipe } = record;
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const { opacity, startFade } = useQuantityFade();
+  const [displayTransform, setDisplayTransform] = useState(IDENTITY_TRANSFORM);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const [isPhotoHidden, setIsPhotoHidden] = useState(false);
+
+  const actions: RecipeViewActions = {
+    goBack: () => navigation.goBack(),
+    openEditor: () => navigation.navigate('RecipeEditor', { recipeId: recipe.id }),
+    openShareSheet: () => setOpenSheet({ kind: 'share' }),
+    openScaleSheet: () => setOpenSheet({ kind: 'scale' }),
+    openConversionSheet: (row) => setOpenSheet({ kind: 'conversion', row }),
+    changeTransform: (transform) => {
+      setDisplayTransform(transform);
+      startFade();
+    },
+  };
+
+  return (
+    <Screen extendsUnderStatusBar hasDarkHeader={!isWide && !isPhotoHidden && recipe.photoUri !== null}>
+      <DisplayedRecipeContext value={{ recipe, displayTransform }}>
+        <View style={styles.content}>
+          <RecipeToolbar record={record} actions={actions} isPhotoHidden={isPhotoHidden} />
+          <QuantityOpacityContext value={opacity}>
+            <RecipeBody record={record} actions={actions} onPhotoHiddenChange={setIsPhotoHidden} />
+          </QuantityOpacityContext>
+        </View>
+        {!isWide && record.rows.length > 0 && (
+          <Footer>
+            <PrimaryActions onOpenScaleSheet={actions.openScaleSheet} />
+          </Footer>
+        )}
+      </DisplayedRecipeContext>
+      <ShareSheet
+        record={record}
+        displayTransform={displayTransform}
+        isOpen={openSheet?.kind === 'share'}
+        onOpenChange={(isOpen) => setOpenSheet(isOpen ? { kind: 'share' } : null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

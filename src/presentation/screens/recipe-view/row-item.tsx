@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import type { IngredientRow } from '@/domain/recipes/row';
+import type { RowColour } from '@/domain/recipes/row-colours';
+import type { RowListItem } from '@/presentation/components/flatten-groups';
+import { GroupHeadingLabel } from '@/presentation/components/group-heading-label';
+
+import { IngredientItem } from './ingredient-item';
+import { StepItem } from './step-item';
+
+export interface RowItemProps {
+  item: RowListItem;
+  defaultColour: RowColour | null;
+  onIngredientPress: (row: IngredientRow) => void;
+}
+
+export function RowItem({ item, defaultColour, onIngredientPress }: RowItemProps): ReactNode {
+  switch (item.kind) {
+    case 'heading':
+      return <GroupHeadingLabel text={item.heading.text} colour={item.heading.colour ?? defaultColour} />;
+    case 'ingredient':
+      return <IngredientItem row={item.row} isFirst={item.isFirst} isLast={item.isLast} onPress={onIngredientPress} />;
+    case 'step':
+      return (
+        <StepItem
+          step={item.row}
+          colour={item.row.colour ?? defaultColour}
+          followsIngredient={item.followsIngredient}
+          isLast={item.isLast}
+        />
+      );
+  }
+}
