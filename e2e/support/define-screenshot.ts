@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+
+import { launchApp, type LaunchOptions, test } from './test';
+
+const ANIMATION_TIMEOUT_MS = 500;
+const MIN_TARGET_SIZE = 44;
+
+/** A browser has no system font scale, so this multiplies the size of every style rule for text. */
+function scaleFonts(fontScale: number) {
+  const insertRule = CSSStyleSheet.prototype.insertRule;
+  CSSStyleSheet.prototype.insertRule = function (rule, index) {
+    const scaledRule = rule.replace(
+      /(font-size|line-height):([\d.]+)px/g,
+      (_, name, size) => `${name}:${size * fontScale}px`,
+    );
+    return insertRule.call(this, scaledRule, index);
+  };
+}
+
+/** Lists the visible controls that have no label or a target under `minSize`. */
+function listInaccessibleControls(minSize: number) {
+  const controls = document.querySelectorAll<HTMLElement>(
+    'button, input, textarea, [role=radio], [role=switch], [role=checkbox], [role=link]',
+  );
+  return [...controls]
+    .filter((control) => control.checkVisibility())
+    .filter((control) => !control.ariaLabel || Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+    .map((control) => `${control.ariaLabel ?? control.outerHTML}: ${control.offsetWidth}×${control.offsetHeight}`);
+}
+
+/** Captures one state in light and dark as screenshots/<device>/<name>-<scheme>.png, and checks its controls. */
+export function defineScreenshot(name: string, options: LaunchOptions, prepareState?: (page: Page) => Promise<void>) {
+  test(name, async ({ page, fontScale }, testInfo) => {
+    if (fontScale !== 1) await page.addInitScript(scaleFonts, fontScale);
+    await launchApp(page, options);
+    await prepareState?.(page);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}-${colorScheme}.png` });
+    }
+    expect(await page.evaluate(listInaccessibleControls, MIN_TARGET_SIZE)).toEqual([]);
+  });
+}

@@ -1,0 +1,62 @@
+import { createLibraryEntries, type LibrarySeed } from '@dev/sample-library';
+import { test as base, expect, type Page } from '@playwright/test';
+
+export interface DeviceOptions {
+  safeAreaInsets: { top: number; bottom: number };
+  fontScale: number;
+}
+
+/** Emulates the device's insets, and fails a test on a page error or console.error. */
+export const test = base.extend<DeviceOptions>({
+  safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  fontScale: [1, { option: true }],
+  page: async ({ page, safeAreaInsets }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export interface LaunchOptions extends LibrarySeed {
+  /** A query string of the scenario parameters in docs/development.md. */
+  scenario?: string;
+}
+
+/** Seeds storage once and opens the app. `page.reload()` then acts as a restart. */
+export async function launchApp(page: Page, { scenario = '', ...seed }: LaunchOptions = {}) {
+  await page.addInitScript((entries) => {
+    if (window !== window.top || !location.protocol.startsWith('http') || localStorage.length > 0) return;
+    for (const [key, value] of Object.entries(entries)) localStorage.setItem(key, value);
+  }, createLibraryEntries(seed));
+  await page.goto(`/?${scenario}`);
+  await page.getByRole('heading', { name: 'Recipes', exact: true }).waitFor();
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function clickButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
+export async function selectOption(page: Page, name: string | RegExp) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function openRecipe(page: Page, title: string) {
+  await clickButton(page, new RegExp(`^${title},`));
+}
+
+/** Swipes a recipe card left, which reveals its Delete button. */
+export async function swipeCard(page: Page, title: string) {
+  const box = (await getButton(page, new RegExp(`^${title},`)).boundingBox())!;
+  await page.mouse.move(box.x + box.width - 20, box.y + 60);
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width - 190, box.y + 60, { steps: 12 });
+  await page.mouse.up();
+}
