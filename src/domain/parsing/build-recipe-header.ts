@@ -1,5 +1,5 @@
 import { MAX_TAGLINE_LENGTH } from '../recipes/limits';
-import { parseDetailLine, type RecipeDetail } from './parse-detail-line';
+import { parseDetailLine, type RecipeDetail, type RecipeYield } from './parse-detail-line';
 import { findSentenceEndIndex } from './split-text';
 
 interface RecipeHeader {
@@ -22,13 +22,27 @@ function splitTitle(titleText: string): { title: string; titleDetails: RecipeDet
   return { title: titleDetails.length > 0 ? title : text, titleDetails };
 }
 
+/** "Servings: 16" adds nothing to "Yield: 16 brownies". */
+function isImpliedBy(recipeYield: RecipeYield | null, other: RecipeYield | null): boolean {
+  return (
+    recipeYield !== null &&
+    recipeYield.servings === other?.servings &&
+    ['', other.yieldLabel].includes(recipeYield.yieldLabel)
+  );
+}
+
+function selectYield(details: RecipeDetail[]): RecipeYield | null {
+  const [first = null, ...others] = details.flatMap((detail) => detail.recipeYield ?? []);
+  return others.find((other) => isImpliedBy(first, other)) ?? first;
+}
+
 /** The tagline takes the opening sentences that fit, and then the times if there is room. */
 export function buildRecipeHeader(titleText: string, paragraphs: string[], bodyDetails: RecipeDetail[]): RecipeHeader {
   const { title, titleDetails } = splitTitle(titleText);
   const details = [...titleDetails, ...bodyDetails];
-  const yieldDetail = details.find((detail) => detail.recipeYield !== null);
+  const recipeYield = selectYield(details);
   const detailText = details
-    .filter((detail) => detail !== yieldDetail || !detail.isYieldComplete)
+    .filter((detail) => !detail.isYieldComplete || !isImpliedBy(detail.recipeYield, recipeYield))
     .map((detail) => detail.text)
     .join(DETAIL_SEPARATOR);
 
@@ -46,8 +60,8 @@ export function buildRecipeHeader(titleText: string, paragraphs: string[], bodyD
   return {
     title,
     tagline: hasRoomForDetails ? fullTagline : summary,
-    servings: yieldDetail?.recipeYield?.servings ?? null,
-    yieldLabel: yieldDetail?.recipeYield?.yieldLabel ?? '',
+    servings: recipeYield?.servings ?? null,
+    yieldLabel: recipeYield?.yieldLabel ?? '',
     overflow: overflow.filter(Boolean),
   };
 }

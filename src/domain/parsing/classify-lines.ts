@@ -1,33 +1,26 @@
 import { isMeasuredUnit, type UnitSystem } from '../quantities/units';
 import { MAX_TITLE_LENGTH } from '../recipes/limits';
-import { endsSentence, isHeading, isProse, isWordedAsHeading, startsWithNumber, startsWithVerb } from './line-shapes';
+import type { Block, BlockKind, LineContext } from './block';
+import { isContinuationLine } from './is-continuation-line';
+import {
+  countWords,
+  endsSentence,
+  isHeading,
+  isProse,
+  isWordedAsHeading,
+  startsWithNumber,
+  startsWithVerb,
+} from './line-shapes';
 import { parseIngredientLine } from './parse-ingredient-line';
 import type { Section } from './split-sections';
 import type { SourceLine } from './split-source-lines';
 
-type BlockKind = 'title' | 'description' | 'heading' | 'ingredient' | 'step';
-
-/** One item of the recipe, joined from the lines over which it was wrapped. */
-export interface Block {
-  kind: BlockKind;
-  lines: [SourceLine, ...SourceLine[]];
-}
-
-interface LineContext {
-  line: SourceLine;
-  nextLine: SourceLine | undefined;
-  previousBlock: Block | undefined;
-}
-
-/** A shorter line ended because its author ended it. */
-const MIN_WRAPPED_LINE_LENGTH = 28;
+const MAX_LABEL_WORD_COUNT = 3;
 const MAX_UNLISTED_INGREDIENT_LENGTH = 100;
 /** Whether a line has an amount does not depend on the system. */
 const ANY_UNIT_SYSTEM: UnitSystem = 'metric';
 
-const UNFINISHED_END_PATTERN = /(?:[,(/&]|\b(?:a|an|the|and|or|of|to|into|with|for|at|about|until|plus))$/i;
-const BARE_AMOUNT_PATTERN =
-  /^[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ ./–-]{0,12}(?:k?g|m?l|oz|lbs?|tb?sp|(?:cup|ounce|pound|teaspoon|tablespoon)s?)?$/i;
+const OTHER_INGREDIENTS_LINE: SourceLine = { text: 'Other ingredients', marker: 'heading', indentWidth: 0 };
 
 function hasAmount(text: string): boolean {
   return parseIngredientLine(text, ANY_UNIT_SYSTEM).quantity !== null;
@@ -39,37 +32,29 @@ function isUnlistedIngredient({ text, marker }: SourceLine): boolean {
   return !/\b(?:min(?:ute)?s?|hours?|ratings?|reviews?|votes?|comments?|stars)\b/i.test(text) && hasAmount(text);
 }
 
-function continuesBlock({ line, nextLine, previousBlock }: LineContext, hasSentences: boolean): boolean {
-  if (previousBlock === undefined || line.marker !== null) return false;
-  const { kind, lines } = previousBlock;
-  if (kind === 'title' || kind === 'heading') return false;
-
-  const [firstLine] = lines;
-  const previousText = (lines.at(-1) ?? firstLine).text;
-  const startsInLowerCase = /^[a-zà-ÿ(]/.test(line.text);
-  if (firstLine.marker !== null && line.indentWidth > firstLine.indentWidth) return true;
-  if (!startsInLowerCase && isHeading(line, nextLine)) return false;
-
-  const isUnfinished = UNFINISHED_END_PATTERN.test(previousText.slice(-8));
-  if (kind === 'ingredient') {
-    const isListComma = previousText.endsWith(',') && !/^[a-z]+(?:ed|ly)\b/.test(line.text);
-    const isFragment =
-      (isUnfinished && !isListComma) || BARE_AMOUNT_PATTERN.test(previousText) || /^\([^()]*\)$/.test(line.text);
-    return isFragment && !startsWithNumber(line.text);
-  }
-  if (endsSentence(previousText)) {
-    return firstLine.marker === 'number' && nextLine?.marker === 'number' && !isHeading(line, nextLine);
-  }
-  const mayBeWrapped = (hasSentences || firstLine.marker !== null) && previousText.length >= MIN_WRAPPED_LINE_LENGTH;
-  return isUnfinished || (mayBeWrapped && !previousText.endsWith(':') && !/^[A-Z]/.test(line.text));
+function isHeadingInContext({ line, nextLine, previousBlock }: LineContext): boolean {
+  // The last line of an unmarked list is not a heading merely because numbered steps follow it.
+  const endsUnmarkedList =
+    previousBlock?.kind === 'ingredient' && previousBlock.lines[0].marker === null && nextLine?.marker === 'number';
+  return isHeading(line, endsUnmarkedList ? { ...nextLine, marker: null } : nextLine);
 }
 
-function classifyListedLine({ line, nextLine }: LineContext): BlockKind {
-  return isHeading(line, nextLine) ? 'heading' : 'ingredient';
+/** True for a few unpunctuated words between two sentences: "The dumplings", "Make the sauce". */
+function isLabelAmongSentences({ line, nextLine, previousBlock }: LineContext): boolean {
+  const { text, marker } = line;
+  if (marker !== null || countWords(text) > MAX_LABEL_WORD_COUNT || /[\d.!?,]/.test(text)) return false;
+  const isBetweenSentences =
+    endsSentence(previousBlock?.lines.at(-1)?.text ?? '.') && endsSentence(nextLine?.text ?? '');
+  return isBetweenSentences && (!startsWithVerb(text) || /^(?:make|prepare|assemble) /i.test(text));
 }
 
-function classifyMethodLine({ line, nextLine, previousBlock }: LineContext): BlockKind {
-  if (isHeading(line, nextLine)) return 'heading';
+function classifyListedLine(context: LineContext): BlockKind {
+  return isHeadingInContext(context) ? 'heading' : 'ingredient';
+}
+
+function classifyMethodLine(context: LineContext): BlockKind {
+  const { line, previousBlock } = context;
+  if (isHeadingInContext(context) || isLabelAmongSentences(context)) return 'heading';
   // A recipe in several parts can list more ingredients under a later heading.
   const followsList = previousBlock?.kind === 'heading' || previousBlock?.kind === 'ingredient';
   if (followsList && !endsSentence(line.text) && isUnlistedIngredient(line)) return 'ingredient';
@@ -79,8 +64,8 @@ function classifyMethodLine({ line, nextLine, previousBlock }: LineContext): Blo
 
 /** Classifies a line of an ingredient list that runs into the steps with no label between them. */
 function classifyUnlabelledLine(context: LineContext): BlockKind {
-  const { line, nextLine, previousBlock } = context;
-  if (isHeading(line, nextLine)) return 'heading';
+  const { line, previousBlock } = context;
+  if (isHeadingInContext(context)) return 'heading';
   if (isProse(line.text)) return 'step';
   if (previousBlock?.kind === 'step')
     return !endsSentence(line.text) && isUnlistedIngredient(line) ? 'ingredient' : 'step';
@@ -114,7 +99,7 @@ function createIntroductionClassifier(hasIngredientLabel: boolean): (context: Li
       startsWithVerb(line.text) ||
       isWordedAsHeading(line.text) ||
       isUnlistedIngredient(line) ||
-      (line.text.split(' ').length <= 3 && !endsSentence(line.text) && nextLine !== undefined);
+      (countWords(line.text) <= MAX_LABEL_WORD_COUNT && !endsSentence(line.text) && nextLine !== undefined);
     return startsBody ? classifyUnlabelledLine(context) : 'description';
   };
 }
@@ -132,6 +117,19 @@ function selectClassifier(section: Section, sectionKinds: Set<Section['kind']>):
   }
 }
 
+/** Rows do not nest, so the ingredients that follow an indented group need a heading of their own. */
+function closeNestedGroups(blocks: Block[]): Block[] {
+  let headingLine: SourceLine | null = null;
+  return blocks.flatMap((block, index): Block[] => {
+    const [line] = block.lines;
+    if (block.kind === 'heading') headingLine = line;
+    const isOutdented = line.indentWidth < (blocks[index - 1]?.lines[0].indentWidth ?? 0);
+    if (block.kind !== 'ingredient' || headingLine?.marker !== 'bullet' || !isOutdented) return [block];
+    headingLine = OTHER_INGREDIENTS_LINE;
+    return [{ kind: 'heading', lines: [headingLine] }, block];
+  });
+}
+
 /** Groups the lines of `section` into blocks. `sectionKinds` holds the kind of every section in the recipe. */
 export function classifyLines(section: Section, sectionKinds: Set<Section['kind']>): Block[] {
   const classifyLine = selectClassifier(section, sectionKinds);
@@ -139,12 +137,8 @@ export function classifyLines(section: Section, sectionKinds: Set<Section['kind'
   const blocks: Block[] = [];
   section.lines.forEach((line, index) => {
     const context = { line, nextLine: section.lines[index + 1], previousBlock: blocks.at(-1) };
-    if (continuesBlock(context, hasSentences)) context.previousBlock?.lines.push(line);
+    if (isContinuationLine(context, hasSentences)) context.previousBlock?.lines.push(line);
     else blocks.push({ kind: classifyLine(context), lines: [line] });
   });
-  return blocks;
-}
-
-export function joinBlockText(block: Block): string {
-  return block.lines.map((line) => line.text).join(' ');
+  return closeNestedGroups(blocks);
 }

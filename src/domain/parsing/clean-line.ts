@@ -16,6 +16,10 @@ export function normaliseLine(text: string): string {
     .trim();
 }
 
+export function hasLetter(text: string): boolean {
+  return text.toLowerCase() !== text.toUpperCase();
+}
+
 export function removeBullet(normalisedLine: string): string {
   return normalisedLine.replace(BULLET_PATTERN, '');
 }

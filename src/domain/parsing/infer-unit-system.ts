@@ -44,6 +44,8 @@ export function inferUnitSystem(units: UnitCode[], text: string, defaultUnitSyst
   const metricCount = units.filter((unit) => METRIC_UNITS.has(unit)).length;
   const imperialCount = units.filter((unit) => IMPERIAL_UNITS.has(unit)).length;
   if (metricCount > 0 && metricCount >= imperialCount) return 'metric';
+  // Without a pint or fluid ounce to get wrong, cups settle it.
+  if (units.includes('us_cup') && !units.some((unit) => /pint|fl_oz/.test(unit))) return 'us';
 
   const dialectScore = scoreDialect(text.toLowerCase());
   if (dialectScore > 0 || (dialectScore === 0 && defaultUnitSystem === 'us')) return 'us';

@@ -2,7 +2,7 @@
 
 import { replaceNumberWords } from './replace-number-words';
 import type { SourceLine } from './split-source-lines';
-import { createAlternation, DIGIT } from './vocabulary';
+import { createAlternation, NUMBER_START_PATTERN } from './vocabulary';
 
 const MAX_HEADING_LENGTH = 60;
 const MAX_HEADING_WORD_COUNT = 7;
@@ -27,9 +27,8 @@ const COMPONENT_PATTERN = new RegExp(
     `(?:^| )${createAlternation('filling topping frosting glaze marinade batter base layer garnish(?:es)? assembly ingredient')}s?$`,
   'i',
 );
-const NUMBER_START_PATTERN = new RegExp(String.raw`^\.?${DIGIT}`);
 
-function countWords(text: string): number {
+export function countWords(text: string): number {
   return text.split(' ').length;
 }
 
@@ -69,7 +68,7 @@ export function isHeading({ text, marker }: SourceLine, nextLine: SourceLine | u
   if (isWordedAsHeading(text)) return true;
   if (marker !== null || /[,:]/.test(text) || endsSentence(text) || startsWithNumber(text)) return false;
 
-  const opensList = nextLine.marker === 'bullet' || nextLine.marker === 'number';
+  const opensList = (nextLine.marker === 'bullet' || nextLine.marker === 'number') && !/^[a-z]/.test(text);
   const standsOut = isUpperCase(text) && !isUpperCase(nextLine.text) && text !== 'MSG';
   const namesComponent = COMPONENT_PATTERN.test(text) && !/\b(?:for|to|as)\b/i.test(text) && !startsWithVerb(text);
   return countWords(text) <= MAX_HEADING_WORD_COUNT && (opensList || standsOut || namesComponent);

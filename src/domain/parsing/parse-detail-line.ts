@@ -29,7 +29,6 @@ const FACT_LABEL = createAlternation('course cuisine category difficulty calorie
 const SERVING_NOUN = createAlternation(String.raw`servings? serving\(s\) people persons? portions?`);
 
 const BARE_LABEL_PATTERN = new RegExp(`^(?:${YIELD_LABEL}|${TIME_LABEL}):?$`, 'i');
-const VALUE_PATTERN = new RegExp(String.raw`^(?:${APPROXIMATION} ?|less than |over )?${DIGIT}.{0,30}$`, 'i');
 const TIME_PATTERN = new RegExp(
   String.raw`^${TIME_LABEL} ?[:–-]? ?(?:${APPROXIMATION} ?|less than |over )?${DIGIT}[\d¼-¾ ./–to-]{0,12}(?:m|h|mins?|minutes?|hrs?|hours?|days?)\b.{0,30}$`,
   'i',
@@ -76,7 +75,11 @@ function parseDetail(text: string): RecipeDetail | null {
 
 /** True when a web page has put a label and its value on separate lines: "Prep Time", "10 mins". */
 export function isSplitDetail(labelText: string, valueText: string): boolean {
-  return BARE_LABEL_PATTERN.test(labelText) && VALUE_PATTERN.test(valueText);
+  return (
+    BARE_LABEL_PATTERN.test(labelText) &&
+    valueText.length <= MAX_DETAIL_LINE_LENGTH &&
+    parseDetail(`${labelText} ${valueText}`) !== null
+  );
 }
 
 /** Parses a line such as "Serves 4 | Prep: 10 mins". Returns an empty array when the line starts with no detail. */

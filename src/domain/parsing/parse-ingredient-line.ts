@@ -1,14 +1,14 @@
 import { type Amount, hasQuantity, MAX_QUANTITY, MAX_QUANTITY_TEXT_LENGTH } from '../quantities/amount';
-import { isMeasuredUnit, type UnitSystem } from '../quantities/units';
+import type { UnitSystem } from '../quantities/units';
 import { MAX_INGREDIENT_NAME_LENGTH, MAX_NOTE_LENGTH } from '../recipes/limits';
 import { normaliseLine, removeBullet } from './clean-line';
 import { NO_AMOUNT, readLeadingAmount } from './read-leading-amount';
-import { isSecondAmount } from './read-measured-amount';
 import { findNamedUnit } from './read-portion';
 import { readTrailingAmount } from './read-trailing-amount';
+import { removeSecondAmounts } from './remove-second-amounts';
 import { type Description, splitDescription } from './split-description';
 import { findWordEndIndex } from './split-text';
-import { DIGIT, PACKAGE_NOUN } from './vocabulary';
+import { PACKAGE_NOUN } from './vocabulary';
 
 export type ParsedIngredient = Amount & { name: string; note: string };
 
@@ -20,8 +20,6 @@ const PACKAGE_PATTERN = new RegExp(String.raw`\b${PACKAGE_NOUN}`, 'i');
 const QUANTITY_TEXT_PATTERN = /^(to taste|as (?:needed|required|desired))\.?$/i;
 const TRAILING_NOUN_PATTERN =
   /(?<=garlic) (?:clove|bulb|head)s?$|(?<=celery|lemon ?grass) (?:stick|stalk|rib)s?$|(?<=fennel) bulbs?$|(?<! or| and) sprigs?$/i;
-/** A remark with a number of its own, such as "or 6 tomatoes (2 cups)", owns the amount in its brackets. */
-const BRACKETED_REMARK_PATTERN = new RegExp(String.raw`^((?:(?!${DIGIT})[^(])*) \(([^()]*)\)$`);
 
 /** Reads "2 garlic cloves" like "2 cloves garlic". */
 function extractTrailingNoun(parts: IngredientParts): IngredientParts {
@@ -45,18 +43,8 @@ function extractQuantityText(parts: IngredientParts): IngredientParts {
   return { amount: { ...amount, quantityText }, name, notes: notes.filter((candidate) => candidate !== note) };
 }
 
-/** A count keeps its weight, because the app cannot derive one from the other. */
-function removeSecondAmounts({ amount, notes }: IngredientParts, unitSystem: UnitSystem): string[] {
-  if (!hasQuantity(amount) || !isMeasuredUnit(amount.unit)) return notes;
-  return notes
-    .filter((note) => !isSecondAmount(note, amount, unitSystem))
-    .map((note) => {
-      const [, remark = '', bracketed] = BRACKETED_REMARK_PATTERN.exec(note) ?? [];
-      return bracketed !== undefined && isSecondAmount(bracketed, amount, unitSystem) ? remark : note;
-    });
-}
-
-function keepAsTyped(amount: Amount, text: string): ParsedIngredient {
+/** Uses `text` as the name, and continues it in the note when it is too long. */
+export function keepAsTyped(amount: Amount, text: string): ParsedIngredient {
   const nameEndIndex = findWordEndIndex(text, MAX_INGREDIENT_NAME_LENGTH);
   return { ...amount, name: text.slice(0, nameEndIndex), note: text.slice(nameEndIndex).trim() };
 }
@@ -83,7 +71,7 @@ export function parseIngredientLine(text: string, unitSystem: UnitSystem): Parse
   const notes = [...reading.notes, ...description.notes].filter(Boolean);
   const parts = extractQuantityText(extractTrailingNoun({ amount: reading.amount, name: description.name, notes }));
   const { amount, name } = parts;
-  const note = removeSecondAmounts(parts, unitSystem).join(', ');
+  const note = removeSecondAmounts(parts.notes, amount, unitSystem).join(', ');
   if (name.length <= MAX_INGREDIENT_NAME_LENGTH && note.length <= MAX_NOTE_LENGTH) return { ...amount, name, note };
   return keepAsTyped(amount, note === '' ? name : `${name}, ${note}`);
 }

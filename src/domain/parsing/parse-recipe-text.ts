@@ -4,11 +4,13 @@ import { UNITS, type UnitSystem } from '../quantities/units';
 import { MAX_NOTE_LENGTH, MAX_ROW_COUNT, MAX_ROW_TEXT_LENGTH } from '../recipes/limits';
 import type { RowContent } from '../recipes/row';
 import { createFailure, createSuccess, type Result } from '../result';
+import { type Block, type BlockKind, joinBlockText } from './block';
 import { buildRecipeHeader } from './build-recipe-header';
-import { type Block, classifyLines, joinBlockText } from './classify-lines';
+import { classifyLines } from './classify-lines';
 import { inferUnitSystem } from './infer-unit-system';
 import { isDoubtfulIngredient } from './is-doubtful-ingredient';
-import { type ParsedIngredient, parseIngredientLine } from './parse-ingredient-line';
+import { keepAsTyped, type ParsedIngredient, parseIngredientLine } from './parse-ingredient-line';
+import { NO_AMOUNT } from './read-leading-amount';
 import { type Section, splitSections } from './split-sections';
 import { splitText } from './split-text';
 
@@ -35,7 +37,7 @@ interface ParseOptions {
 }
 
 interface Item {
-  kind: Block['kind'];
+  kind: BlockKind;
   text: string;
   ingredient: ParsedIngredient | null;
 }
@@ -50,11 +52,12 @@ function createRows({ kind, text, ingredient }: Item, unitSystem: UnitSystem): P
   if (kind === 'heading') return createTextRows('heading', text.replace(/ ?:$/, ''));
   if (kind === 'step') return createTextRows('step', text);
   if (ingredient === null) return [];
-  if (ingredient.note.length > MAX_NOTE_LENGTH) return createTextRows('step', text, true);
 
-  const foodId = matchFood(FOODS, ingredient.name, unitSystem)?.id ?? null;
   const needsReview = isDoubtfulIngredient(ingredient);
-  return [{ kind: 'ingredient', text: '', colour: null, ...ingredient, foodId, needsReview }];
+  const content = needsReview && ingredient.quantity === null ? keepAsTyped(NO_AMOUNT, text) : ingredient;
+  if (content.note.length > MAX_NOTE_LENGTH) return createTextRows('step', text, true);
+  const foodId = matchFood(FOODS, content.name, unitSystem)?.id ?? null;
+  return [{ kind: 'ingredient', text: '', colour: null, ...content, foodId, needsReview }];
 }
 
 /** Lists the blocks in row order, in which equipment and notes from above the method follow it. */
@@ -66,14 +69,16 @@ function listBlocks(sections: Section[]): Block[] {
   ].flatMap((section) => classifyLines(section, sectionKinds));
 }
 
-function parseItem(kind: Block['kind'], text: string, unitSystem: UnitSystem): Item {
+function parseItem(kind: BlockKind, text: string, unitSystem: UnitSystem): Item {
   return { kind, text, ingredient: kind === 'ingredient' ? parseIngredientLine(text, unitSystem) : null };
 }
 
-function appendNotes(rows: ParsedRow[], noteRows: ParsedRow[]): ParsedRow[] {
-  const lastHeading = rows.filter((row) => row.kind === 'heading').at(-1);
-  const needsHeading = noteRows.length > 0 && rows.length > 0 && !/notes?$/i.test(lastHeading?.text ?? '');
-  return [...rows, ...(needsHeading ? createTextRows('heading', NOTES_HEADING) : []), ...noteRows];
+/** Inserts `noteRows` under the recipe's own notes heading, or under a new one at the end. */
+function insertNotes(rows: ParsedRow[], noteRows: ParsedRow[]): ParsedRow[] {
+  if (rows.length === 0 || noteRows.length === 0) return [...rows, ...noteRows];
+  const headingIndex = rows.findIndex((row) => row.kind === 'heading' && /\bnotes?$/i.test(row.text));
+  if (headingIndex === -1) return [...rows, ...createTextRows('heading', NOTES_HEADING), ...noteRows];
+  return [...rows.slice(0, headingIndex + 1), ...noteRows, ...rows.slice(headingIndex + 1)];
 }
 
 /** Parses a pasted recipe. No text is dropped or truncated, and every field is within the recipe limits. */
@@ -85,6 +90,9 @@ export function parseRecipeText(
   const { sections, details, pageControls } = splitSections(text);
   const blocks = listBlocks(sections);
   if (blocks.length + details.length + pageControls.length === 0) return createFailure('empty');
+  // Checked before parsing too, because ingredients are the costly rows.
+  if (blocks.filter((block) => block.kind === 'ingredient').length > MAX_ROW_COUNT)
+    return createFailure('too-many-rows');
 
   const assumedSystem = options.unitSystem ?? options.defaultUnitSystem;
   const items = blocks.map((block) => parseItem(block.kind, joinBlockText(block), assumedSystem));
@@ -96,9 +104,9 @@ export function parseRecipeText(
     return createRows(isStale ? parseItem(item.kind, item.text, unitSystem) : item, unitSystem);
   });
 
-  const listTexts = (kind: Block['kind']): string[] => items.flatMap((item) => (item.kind === kind ? item.text : []));
+  const listTexts = (kind: BlockKind): string[] => items.flatMap((item) => (item.kind === kind ? item.text : []));
   const { overflow, ...header } = buildRecipeHeader(listTexts('title')[0] ?? '', listTexts('description'), details);
-  const rows = appendNotes(bodyRows, [
+  const rows = insertNotes(bodyRows, [
     ...overflow.flatMap((paragraph) => createTextRows('step', paragraph)),
     ...createTextRows('step', pageControls.join(' · '), true),
   ]);

@@ -13,7 +13,7 @@ function createLabelPattern(labels: string, remainder: string): RegExp {
   return new RegExp(`^((?:the )?${createAlternation(labels)})(?:${remainder})?[ .:–—-]*$`, 'i');
 }
 
-const INLINE_REMAINDER = String.raw`(?::| [-–—] ) ?(.+)| ?\((.+)\)| (for .{1,40})`;
+const INLINE_REMAINDER = String.raw`(?::| [-–—] ) ?(.+)| ?\((.+)\)| (for .{1,40}|[\d½][\d/.x ]{1,20}x)`;
 
 const LABEL_PATTERNS: [SectionKind, RegExp][] = [
   [

@@ -9,6 +9,7 @@ import {
   createAlternation,
   DIGIT,
   FILL_WORD,
+  NUMBER_START_PATTERN,
   PACKAGE_NOUN,
   PREPARATION_ADVERB,
   SIZE_WORD,
@@ -47,9 +48,12 @@ const SINGLE_MEASURE_PATTERN = new RegExp(
 );
 
 const NUMBER = String.raw`(?:\d+[ -]?[¼-¾⅐-⅞]|(?:\d+[ -])?${DIGIT}+ ?[/⁄] ?${DIGIT}+|\d*[.,]\d+|${DIGIT}+)`;
-const NUMBER_START_PATTERN = new RegExp(String.raw`^\.?${DIGIT}`);
 const COUNT_PATTERN = new RegExp(`^${NUMBER}(?:(?: ?[-–—] ?| to | or )${NUMBER})?`, 'i');
-const COUNT_END_PATTERN = /^(?: (?!%|percent|per cent)|[(×*]|x[ \d]|[a-z]{3})/i;
+const COUNT_END_PATTERN = /^(?: (?!%|percent|per cent|hundred|thousand|dozen)|[(×*]|x[ \d]|[a-z]{3})/i;
+const DIMENSIONS_PATTERN =
+  /^\d+(?:[x×]\d+[ -]?(?:in|cm|")| ?[x×] ?\d+[ -]?(?:inch|in|cm|") (?:\S+ )?(?:pan|tin|dish|tray)\b)/i;
+/** "1 500 g flour" is either 1,500 g or one pack of 500 g. */
+const AMBIGUOUS_THOUSANDS_PATTERN = /^1 \d{3} ?(?:g|ml)\b/i;
 /** The count in "12 1/4-inch slices", which otherwise reads as a length of 12¼ inches. */
 const COUNT_BEFORE_LENGTH_PATTERN = /^\d+(?= (?:\d\/\d|[¼-¾⅐-⅞])[ -]?(?:inch|in|cm)\b\S* (?:thick )?[a-z]+s\b)/i;
 /** The count in "2 - 15 oz cans", which otherwise reads as a range of 2 to 15 oz. */
@@ -80,7 +84,8 @@ function readMeasuredRemarks(reader: LineReader, amount: NumericAmount): Leading
 function readCountText(reader: LineReader): string | null {
   const countText = COUNT_PATTERN.exec(reader.remainder)?.[0];
   if (countText === undefined || !COUNT_END_PATTERN.test(reader.remainder.slice(countText.length))) return null;
-  return reader.peekMeasurement() === null ? reader.read(COUNT_PATTERN) : null;
+  const isMeasurement = DIMENSIONS_PATTERN.test(reader.remainder) || reader.peekMeasurement() !== null;
+  return isMeasurement ? null : reader.read(COUNT_PATTERN);
 }
 
 function selectUnitSystem(modifier: string | undefined): UnitSystem | null {
@@ -89,7 +94,9 @@ function selectUnitSystem(modifier: string | undefined): UnitSystem | null {
 }
 
 function readNumericAmount(text: string, unitSystem: UnitSystem): LeadingAmount | null {
-  const numericText = replaceNumberWords(text).replace(SINGLE_MEASURE_PATTERN, '1 ');
+  const numericText = replaceNumberWords(text)
+    .replace(SINGLE_MEASURE_PATTERN, '1 ')
+    .replace(/^(\d{1,2}) (?=0\d\d)/, '$1');
   if (!NUMBER_START_PATTERN.test(numericText) || startsWithNumericName(numericText)) return null;
 
   const modifier = MODIFIED_MEASURE_PATTERN.exec(numericText)?.[2];
@@ -105,7 +112,8 @@ function readNumericAmount(text: string, unitSystem: UnitSystem): LeadingAmount 
   const range = parsePastedQuantity(packCountText ?? readCountText(reader) ?? '');
   if (range === null) return null;
   reader.read(/^(?:x(?=[ \d(])(?! large)|[×*])/i);
-  const { size, unit, note } = readPortion(reader);
+  const { size, unit, noun, note } = readPortion(reader);
+  if (noun === null && AMBIGUOUS_THOUSANDS_PATTERN.test(numericText)) return null;
   return createResult({ ...NO_AMOUNT, ...range, size, unit }, [note], reader);
 }
 
@@ -139,7 +147,7 @@ function addNote(note: string | null | undefined, result: LeadingAmount | null):
 
 function readQualifiedAmount(text: string, unitSystem: UnitSystem): LeadingAmount | null {
   const reader = new LineReader(text);
-  const qualifier = reader.read(QUALIFIER_PATTERN)?.toLowerCase().replace(/[~≈]/, 'about');
+  const qualifier = reader.read(QUALIFIER_PATTERN)?.toLowerCase().replace(/[~≈]/, 'about').replace(/^an? /, '');
   const qualified =
     qualifier === undefined ? null : addNote(qualifier, readNumericAmount(reader.remainder, unitSystem));
   return qualified ?? readNumericAmount(text, unitSystem);

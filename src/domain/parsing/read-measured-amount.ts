@@ -21,12 +21,18 @@ const SUBUNITS: Partial<Record<UnitCode, UnitCode[]>> = {
 
 /** The unit factors are rounded, so a US cup is 16 US tbsp only to this precision. */
 const UNIT_RATIO_TOLERANCE = 1e-4;
+/** 15 oz is a remainder of a pound, whereas 16 oz restates it. */
+const MAX_REMAINDER_RATIO = 0.99;
+/** Bounds in different units that are closer than this are one amount twice: "100g - 4oz". */
+const MIN_MIXED_UNIT_RANGE_RATIO = 1.2;
 /** Authors round their own conversions, as in "10g (½oz)". */
 const SECOND_AMOUNT_TOLERANCE = 0.45;
 
+const OPERATOR_PATTERN = /^(?:\([^()]*\) ?)?,? ?((?:plus|and|minus|less)\b|[+&])/i;
+/** "1.000 g" is one gram in Britain and one thousand in much of Europe. */
+const AMBIGUOUS_POINT_PATTERN = /\b[1-9]\d?\.\d\d0\b/;
 const QUALIFIERS = `(?:(?:${APPROXIMATION}|${FILL_WORD}|a(?= )) ?)*`;
-const QUALIFIERS_PATTERN = new RegExp(`^(?:or |= ?)?${QUALIFIERS}`, 'i');
-const SECOND_AMOUNT_SEPARATOR_PATTERN = new RegExp(String.raw`^(?:[/|=,–-]|or\b)? ?${QUALIFIERS}`, 'i');
+const SECOND_AMOUNT_SEPARATOR_PATTERN = new RegExp(String.raw`^(?:[/|=,;–-]|or\b)? ?${QUALIFIERS}`, 'i');
 const STICKS_PATTERN = new RegExp(String.raw`^${DIGIT}(?:${DIGIT}|[ ./-])*sticks?\b`, 'i');
 const SLASHED_NUMBER_PATTERN = new RegExp(`^/${DIGIT}+(?= )`);
 
@@ -46,10 +52,11 @@ function readSingleAmount(reader: LineReader, unitSystem: UnitSystem): NumericAm
     const equivalent = measurement && findUnitEquivalent(measurement.unitId, unitSystem);
     if (!measurement || !equivalent) return null;
 
+    const { quantityText, unitId } = measurement;
     // Only grams and millilitres come in thousands: "1,250 kg" is 1.25 kg.
-    const hasDecimalComma = measurement.unitId !== 'gram' && measurement.unitId !== 'milliliter';
-    const { quantityText } = measurement;
-    const range = parsePastedQuantity(hasDecimalComma ? quantityText.replace(/,/g, '.') : quantityText);
+    const allowsThousands = unitId === 'gram' || unitId === 'milliliter';
+    if (allowsThousands && AMBIGUOUS_POINT_PATTERN.test(quantityText)) return null;
+    const range = parsePastedQuantity(allowsThousands ? quantityText : quantityText.replace(/,/g, '.'));
     return range && { ...createAmount(0, equivalent.unit), ...mapRange(range, (value) => value * equivalent.factor) };
   });
 }
@@ -65,13 +72,14 @@ function addAmounts(first: NumericAmount, secondQuantity: number, secondUnit: Un
 }
 
 function readAddition(reader: LineReader, first: NumericAmount, unitSystem: UnitSystem): NumericAmount | null {
-  const operator = reader.read(/^(?:(?:plus|and|minus|less)\b|[+&])/i);
+  const operator = reader.read(OPERATOR_PATTERN);
+  reader.read(/^,/);
   const second = readSingleAmount(reader, first.unit === 'us_cup' ? 'us' : unitSystem);
   const converted = second && convertToUnit(second, first.unit, null);
   if (!second || !converted || first.quantityMax !== undefined || second.quantityMax !== undefined) return null;
 
-  const isSubunit =
-    SUBUNITS[first.unit]?.includes(second.unit) === true && first.quantity >= 1 && converted.quantity < 0.99;
+  const isRemainder = converted.quantity < Math.min(first.quantity, 1) * MAX_REMAINDER_RATIO;
+  const isSubunit = SUBUNITS[first.unit]?.includes(second.unit) === true && isRemainder;
   if (operator === null && !isSubunit) return null;
   const sum = addAmounts(first, /minus|less/i.test(operator ?? '') ? -second.quantity : second.quantity, second.unit);
   return sum.quantity > 0 ? sum : null;
@@ -93,18 +101,31 @@ function readUpperBound(reader: LineReader, lower: NumericAmount, unitSystem: Un
   const quantityMax = upper && convertToUnit(upper, lower.unit, null)?.quantity;
   if (!upper || !quantityMax) return null;
 
-  // "100g - 4oz" is one amount twice.
-  const minRatio = upper.unit === lower.unit || separator === 'to' ? 1 : 1.2;
+  const minRatio = upper.unit === lower.unit || separator === 'to' ? 1 : MIN_MIXED_UNIT_RANGE_RATIO;
   return quantityMax > lower.quantity * minRatio ? { ...lower, quantityMax } : null;
 }
 
-function skipSecondAmounts(reader: LineReader, unitSystem: UnitSystem): void {
-  const readSecondAmount = (): NumericAmount | string | null => {
-    const separator = reader.read(SECOND_AMOUNT_SEPARATOR_PATTERN);
-    return readCompoundAmount(reader, unitSystem) ?? (separator === '' ? null : reader.read(STICKS_PATTERN));
-  };
-  while (reader.tryRead(readSecondAmount) !== null);
-  reader.read(SLASHED_NUMBER_PATTERN);
+/** Without a density, any weight can restate a volume. */
+function canRestate(second: NumericAmount, amount: NumericAmount): boolean {
+  const converted = convertToUnit(second, amount.unit, null);
+  if (converted === null) return true;
+  return second.unit !== amount.unit && isWithinTolerance(amount.quantity, converted.quantity, SECOND_AMOUNT_TOLERANCE);
+}
+
+function readSecondAmount(reader: LineReader, amount: NumericAmount, unitSystem: UnitSystem): string | null {
+  const text = reader.remainder;
+  const separator = reader.read(SECOND_AMOUNT_SEPARATOR_PATTERN) ?? '';
+  const second = readCompoundAmount(reader, unitSystem);
+  if (second === null) return reader.read(STICKS_PATTERN);
+  reader.tryRead(() => readUpperBound(reader, second, unitSystem));
+  // A slash always introduces a restatement, even a miscalculated one.
+  return separator.startsWith('/') || canRestate(second, amount) ? reader.getTextSince(text) : null;
+}
+
+function skipSecondAmounts(reader: LineReader, amount: NumericAmount, unitSystem: UnitSystem): void {
+  const secondAmount = reader.tryRead(() => readSecondAmount(reader, amount, unitSystem));
+  if (secondAmount === null) reader.read(SLASHED_NUMBER_PATTERN);
+  else skipSecondAmounts(reader, amount, unitSystem);
 }
 
 /** Reads a weight or volume, and discards restatements that follow it, such as the "/5½oz" of "150g/5½oz". */
@@ -112,19 +133,13 @@ export function readMeasuredAmount(reader: LineReader, unitSystem: UnitSystem): 
   const lower = readCompoundAmount(reader, unitSystem);
   if (lower === null) return null;
   const amount = reader.tryRead(() => readUpperBound(reader, lower, unitSystem)) ?? lower;
-  skipSecondAmounts(reader, unitSystem);
+  skipSecondAmounts(reader, amount, unitSystem);
   return amount;
 }
 
 /** True when all of `text` restates the weight or volume `amount` in other units: "about 240 ml", "2 sticks". */
 export function isSecondAmount(text: string, amount: NumericAmount, unitSystem: UnitSystem): boolean {
   const reader = new LineReader(text);
-  reader.read(QUALIFIERS_PATTERN);
-  const second = readMeasuredAmount(reader, unitSystem);
-  if (second === null && reader.read(STICKS_PATTERN) === null) return false;
-  skipSecondAmounts(reader, unitSystem);
-  if (!/^(?:(?:in )?total)?$/i.test(reader.remainder) || second?.unit === amount.unit) return false;
-
-  const converted = second && convertToUnit(second, amount.unit, null);
-  return converted === null || isWithinTolerance(amount.quantity, converted.quantity, SECOND_AMOUNT_TOLERANCE);
+  skipSecondAmounts(reader, amount, unitSystem);
+  return reader.remainder !== text && /^(?:(?:in )?total)?$/i.test(reader.remainder);
 }

@@ -1,16 +1,26 @@
+import { parseQuantity } from '../quantities/parse-quantity';
 import { createAlternation, DIGIT } from './vocabulary';
 
-const CARDINALS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const CARDINALS = new Map([
+  ...'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen'
+    .split(' ')
+    .map((word, index): [string, number] => [word, index + 1]),
+  ...Object.entries({ eighteen: 18, 'twenty-four': 24, twenty: 20, thirty: 30, forty: 40, fifty: 50 }),
+]);
 const DENOMINATORS: Partial<Record<string, number>> = { half: 2, third: 3, quarter: 4, fourth: 4, eighth: 8 };
 const DOZEN = 12;
 
-const CARDINAL = createAlternation(CARDINALS.join(' '));
-const CARDINAL_PATTERN = new RegExp(String.raw`^(${CARDINAL})(?:( or | to )(${CARDINAL}))?(?=[ -])`, 'i');
+const CARDINAL = createAlternation([...CARDINALS.keys()].join(' '));
+const CARDINAL_PATTERN = new RegExp(
+  String.raw`^(${CARDINAL})(?:( or | to )(${CARDINAL}))?(?=[ -])(?!.${CARDINAL}\b)`,
+  'i',
+);
 const FRACTION_WORD_PATTERN =
   /^(?:(\d+)[ -]and[ -])?(?:(an?|one|[1-3])[ -])?(half|third|quarter|fourth|eighth)s?[ -](?!pounder)/i;
 const MIXED_NUMBER_PATTERN = /^(\d+) ?(?:and|&|\+) ?(?=\d\/\d|[¼-¾⅐-⅞])/i;
 const FRACTION_OF_PATTERN = /^(\d\/\d|[¼-¾⅐-⅞])(?:rd|th)?s? (?:of )?(?:an? )?/i;
-const DOZEN_PATTERN = /^(?:(an?|\d+|1\/2|½) )?dozen\b/i;
+const DOZEN_PATTERN = new RegExp(String.raw`^(?:an? |((?:${DIGIT}|[ ./])+))?dozen\b`, 'i');
+const TRAILING_HALF_PATTERN = /^(?:an?|(\d+)) ([a-z]+) and a half\b/i;
 const UNSPACED_RANGE_PATTERN = new RegExp(`^(${DIGIT}+)-? ?(to|or)[ -]?(?=${DIGIT})`, 'i');
 
 /** Foods whose names start with a number. */
@@ -22,7 +32,7 @@ export function startsWithNumericName(text: string): boolean {
 }
 
 function formatCardinal(word: string | undefined): string {
-  return word === undefined ? '' : String(CARDINALS.indexOf(word.toLowerCase()) + 1);
+  return word === undefined ? '' : String(CARDINALS.get(word.toLowerCase()));
 }
 
 function replaceCardinals(text: string): string {
@@ -45,9 +55,10 @@ function replaceFractionWord(text: string): string {
 }
 
 function replaceDozen(text: string): string {
-  return text.replace(DOZEN_PATTERN, (_match, count: string | undefined) =>
-    String(DOZEN * (count === '1/2' || count === '½' ? 0.5 : Number(count) || 1)),
-  );
+  return text.replace(DOZEN_PATTERN, (match, countText: string | undefined) => {
+    const count = parseQuantity(countText ?? '1');
+    return count.ok ? String(DOZEN * count.value) : match;
+  });
 }
 
 /** Rewrites the number that starts `text` in digits: "one and a half cups" becomes "1 1/2 cups". */
@@ -55,6 +66,7 @@ export function replaceNumberWords(text: string): string {
   if (startsWithNumericName(text)) return text;
   return replaceDozen(
     replaceFractionWord(replaceCardinals(text))
+      .replace(TRAILING_HALF_PATTERN, (_match, count: string | undefined, noun: string) => `${count ?? 1} 1/2 ${noun}`)
       .replace(MIXED_NUMBER_PATTERN, '$1 ')
       .replace(FRACTION_OF_PATTERN, '$1 ')
       .replace(UNSPACED_RANGE_PATTERN, '$1 $2 '),

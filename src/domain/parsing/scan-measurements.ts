@@ -1,6 +1,7 @@
 import { extractMeasurements } from 'parse-ingredient';
 
 import { MEASURED_UNIT_DEFINITIONS } from './unit-words';
+import { DIGIT_PATTERN } from './vocabulary';
 
 /** A number or range followed by a unit of weight, volume or length. */
 export interface Measurement {
@@ -14,7 +15,11 @@ export interface Measurement {
   endIndex: number;
 }
 
-const SCAN_OPTIONS = { additionalUOMs: MEASURED_UNIT_DEFINITIONS, measurementUnits: 'convertible' } as const;
+const SCAN_OPTIONS = {
+  additionalUOMs: MEASURED_UNIT_DEFINITIONS,
+  measurementUnits: 'convertible',
+  ignoreUOMs: ['m', 'm.'],
+} as const;
 
 /** parse-ingredient needs whitespace on both sides of a number, which "2x400g" and "150g/5oz" lack. */
 const MISSING_SPACE_PATTERN = /[\d¼-¾⅐-⅞](?=[a-z])|(?:[a-z]\.? ?\/|[x×*+=|≈])(?=\.?[\d¼-¾⅐-⅞])/gi;
@@ -22,8 +27,12 @@ const MISSING_SPACE_PATTERN = /[\d¼-¾⅐-⅞](?=[a-z])|(?:[a-z]\.? ?\/|[x×*+=
 /** "2 C" is cups, but "180 C" is a temperature. */
 const CELSIUS_PATTERN = /(?<![\d.,/])(?:[2-9]\d|\d{3})(?:\.\d)?\s?c\.?$/i;
 
-/** Locates the measurements in `text`, in order. Indices refer to `text` as given. */
+/**
+ * Locates the measurements in `text`, in order. Indices refer to `text` as given. The package's `parseIngredient` is
+ * unsuitable: it reports no positions, and each call compiles Unicode patterns, which is slow on Hermes.
+ */
 export function scanMeasurements(text: string): Measurement[] {
+  if (!DIGIT_PATTERN.test(text)) return [];
   const insertedIndices: number[] = [];
   const spacedText = text.replace(/\s/g, ' ').replace(MISSING_SPACE_PATTERN, (match: string, index: number) => {
     insertedIndices.push(index + match.length + insertedIndices.length);

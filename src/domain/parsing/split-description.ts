@@ -1,3 +1,4 @@
+import { hasLetter } from './clean-line';
 import { LineReader } from './line-reader';
 import { scanMeasurements } from './scan-measurements';
 import {
@@ -71,7 +72,7 @@ export function splitClauses(text: string): string[] {
 function hasOnlyAdjectives(text: string): boolean {
   const reader = new LineReader(text.replace(BRACKETS_PATTERN, ''));
   while (reader.read(ADJECTIVE_PATTERN) !== null);
-  return reader.remainder === '';
+  return !hasLetter(reader.remainder);
 }
 
 /** Returns the index at which a remark with no comma before it starts: "butter for greasing". */

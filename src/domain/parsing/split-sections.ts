@@ -20,7 +20,7 @@ const PAGE_CONTROL_PATTERN = new RegExp(
   `^(?:${createAlternation(String.raw`
     (?:print|pin|save|rate|share)(?:_this)?(?:_recipe)? (?:jump|skip)_to_(?:recipe|video|content) advertisement
     cook_mode prevent_your_screen_from_going_dark \(?keep_screen_awake\)? add_to_shopping_list us_customary metric
-    (?:[1-3]|1/2|½|0\.5)x
+    (?:[\d.]+_from_)?[\d,]+_(?:rating|review|vote|comment)s? (?:[1-3]|1/2|½|0\.5)x
   `)}[ |/–-]*){1,6}$`,
   'i',
 );
@@ -48,6 +48,16 @@ function joinSplitDetails(lines: SourceLine[]): SourceLine[] {
   return joined;
 }
 
+/** Some pages put each step's number, with no punctuation, on a line of its own. */
+function applyBareStepNumbers(section: Section): Section {
+  if (section.kind !== 'method') return section;
+  const isBareNumber = (line: SourceLine | undefined): boolean => /^\d{1,2}$/.test(line?.text ?? '');
+  const lines = section.lines
+    .map((line, index): SourceLine => (isBareNumber(section.lines[index - 1]) ? { ...line, marker: 'number' } : line))
+    .filter((line) => !isBareNumber(line));
+  return { ...section, lines };
+}
+
 /** Divides `text` at its section labels, and takes out the yield, times and similar details. */
 export function splitSections(text: string): SplitRecipe {
   let section: Section = { kind: 'introduction', lines: [] };
@@ -56,6 +66,10 @@ export function splitSections(text: string): SplitRecipe {
   const pageControls: string[] = [];
 
   const addLine = (line: SourceLine): void => {
+    if (line.marker !== 'number' && PAGE_CONTROL_PATTERN.test(line.text)) {
+      pageControls.push(line.text);
+      return;
+    }
     // Among the steps, "Cook 5 minutes" is an instruction.
     const isInstruction = line.marker === 'number' || (section.kind === 'method' && /^cook (?!time)/i.test(line.text));
     const lineDetails = isInstruction ? [] : parseDetailLine(line.text);
@@ -65,10 +79,6 @@ export function splitSections(text: string): SplitRecipe {
   };
 
   for (const line of joinSplitDetails(splitSourceLines(text))) {
-    if (line.marker !== 'number' && PAGE_CONTROL_PATTERN.test(line.text)) {
-      pageControls.push(line.text);
-      continue;
-    }
     const sectionLabel = parseSectionLabel(line.text);
     if (sectionLabel === null) {
       addLine(line);
@@ -79,5 +89,5 @@ export function splitSections(text: string): SplitRecipe {
     sections.push(section);
     parseLabelRemainder(kind, remainder).forEach(addLine);
   }
-  return { sections, details, pageControls };
+  return { sections: sections.map(applyBareStepNumbers), details, pageControls };
 }

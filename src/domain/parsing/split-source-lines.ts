@@ -7,7 +7,8 @@ export interface SourceLine {
   indentWidth: number;
 }
 
-const LINE_BREAK_PATTERN = /[\n\r\v\f\u0085\u2028\u2029]+/;
+/** Also breaks before a step number within a line: "1. Mix. 2. Bake." */
+const LINE_BREAK_PATTERN = /[\n\r\v\f\u0085\u2028\u2029]+|\s(?<=[a-z)][.!]\s)(?=\d{1,2}[.)]\s[A-Z])/;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6}(?:(?![#\d]) ?)|^(?=(\*\*|__)[^*_\d][^*_]{0,60}\1:?$)/;
 const STEP_NUMBER_PATTERN =
   /^(?:step ?\d{1,2}\b(?: of \d+)? ?[.:)–—-]?|\(?\d{1,3}(?:\.?\)|[.:](?!\d))|\d{1,2} ?[-–—] (?=[a-z]{2}))/i;

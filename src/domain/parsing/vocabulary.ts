@@ -1,4 +1,4 @@
-// Regular-expression sources shared by the parsers. None has a capturing group.
+// Regular expressions and their sources, shared by the parsers. None has a capturing group.
 
 /** Builds an alternation from whitespace-separated `words`. An underscore in a word matches a space or hyphen. */
 export function createAlternation(words: string): string {
@@ -10,6 +10,9 @@ export function createAlternation(words: string): string {
 }
 
 export const DIGIT = String.raw`[\d¼-¾⅐-⅞⁰¹²³⁴-⁹₀-₉]`;
+
+export const DIGIT_PATTERN = new RegExp(DIGIT);
+export const NUMBER_START_PATTERN = new RegExp(String.raw`^\.?${DIGIT}`);
 
 export const APPROXIMATION = createAlternation(String.raw`about approximately approx\.? around roughly circa ca\. ~ ≈`);
 
