@@ -1,4 +1,4 @@
-import { isMeasuredUnit, type UnitSystem } from '../quantities/units';
+import type { UnitSystem } from '../quantities/units';
 import { MAX_TITLE_LENGTH } from '../recipes/limits';
 import type { Block, BlockKind, LineContext } from './block';
 import { isContinuationLine } from './is-continuation-line';
@@ -14,6 +14,7 @@ import {
 import { parseIngredientLine } from './parse-ingredient-line';
 import type { Section } from './split-sections';
 import type { SourceLine } from './split-source-lines';
+import { DIGIT_PATTERN } from './vocabulary';
 
 const MAX_LABEL_WORD_COUNT = 3;
 const MAX_UNLISTED_INGREDIENT_LENGTH = 100;
@@ -45,7 +46,10 @@ function isLabelAmongSentences({ line, nextLine, previousBlock }: LineContext): 
   if (marker !== null || countWords(text) > MAX_LABEL_WORD_COUNT || /[\d.!?,]/.test(text)) return false;
   const isBetweenSentences =
     endsSentence(previousBlock?.lines.at(-1)?.text ?? '.') && endsSentence(nextLine?.text ?? '');
-  return isBetweenSentences && (!startsWithVerb(text) || /^(?:make|prepare|assemble) /i.test(text));
+  return (
+    isBetweenSentences &&
+    (!startsWithVerb(text) || /^(?:make|prepare|assemble|form|shape|cook|finish) the /i.test(text))
+  );
 }
 
 function classifyListedLine(context: LineContext): BlockKind {
@@ -73,23 +77,25 @@ function classifyUnlabelledLine(context: LineContext): BlockKind {
   return startsNumbering && !startsWithNumber(line.text) ? 'step' : 'ingredient';
 }
 
-function isTitle({ text, marker }: SourceLine, hasIngredientLabel: boolean): boolean {
+function isTitle({ line: { text, marker }, nextLine }: LineContext, hasIngredientLabel: boolean): boolean {
   if (text.length > MAX_TITLE_LENGTH) return false;
   if (marker === 'heading') return true;
   if (marker === 'number' || (text.endsWith('.') && isProse(text))) return false;
   if (hasIngredientLabel) return true;
 
+  if (marker === 'bullet' && (nextLine?.marker === 'bullet' || /^[a-z]/.test(text))) return false;
+
   const { quantity, unit, name } = parseIngredientLine(text, ANY_UNIT_SYSTEM);
-  // "3 Bean Chilli" and "10 minute noodles" are titles, whereas "3 eggs" is an ingredient.
-  const isNumberedTitle = !isMeasuredUnit(unit) && /^(?:[A-Z]\S* [A-Z]|(?:minute|hour|ingredient|layer) )/.test(name);
-  if (quantity !== null && /^[^a-z]/i.test(text)) return isNumberedTitle && marker === null;
-  return !/^for /i.test(text);
+  if (quantity === null) return !/^for /i.test(text);
+  // "3 Bean Chilli", "10 minute noodles" and "A simple loaf" are titles, whereas "3 eggs" is an ingredient.
+  const hasTitleWording = /^(?:[A-Z]\S* [A-Z]|(?:minute|hour|ingredient|layer) )/.test(name);
+  return unit === 'count' && (hasTitleWording || !DIGIT_PATTERN.test(text));
 }
 
 function createIntroductionClassifier(hasIngredientLabel: boolean): (context: LineContext) => BlockKind {
   return (context) => {
     const { line, nextLine, previousBlock } = context;
-    if (previousBlock === undefined && isTitle(line, hasIngredientLabel)) return 'title';
+    if (previousBlock === undefined && isTitle(context, hasIngredientLabel)) return 'title';
     if (hasIngredientLabel) return 'description';
     if (previousBlock && previousBlock.kind !== 'title' && previousBlock.kind !== 'description') {
       return classifyUnlabelledLine(context);

@@ -1,4 +1,5 @@
-const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE_PATTERN = /[\0\u00ad\u200b\u200e\u200f\u2060\ufeff\ufffc]/g;
+const LETTER_PATTERN = /[A-Za-zÀ-ÖØ-\u02af\u0370-\u1fff\u3040-\ud7ff]/;
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 
 /** Bullets, arrows, boxes, dingbats and emoji. A hyphen that touches a number is a bullet too: "-200g sugar". */
@@ -17,7 +18,7 @@ export function normaliseLine(text: string): string {
 }
 
 export function hasLetter(text: string): boolean {
-  return text.toLowerCase() !== text.toUpperCase();
+  return LETTER_PATTERN.test(text);
 }
 
 export function removeBullet(normalisedLine: string): string {

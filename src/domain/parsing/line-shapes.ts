@@ -24,7 +24,7 @@ const INSTRUCTION_START_PATTERN = new RegExp(
 const PURPOSE_HEADING_PATTERN = /^(?:for |to (?:make|serve|garnish|decorate|finish|assemble)(?: the |$))/i;
 const COMPONENT_PATTERN = new RegExp(
   `^(?:the )?${createAlternation('sauce crust dough icing dressing pastry cake sponge salad gravy crumble streusel')}$|` +
-    `(?:^| )${createAlternation('filling topping frosting glaze marinade batter base layer garnish(?:es)? assembly ingredient')}s?$`,
+    `(?:^| )${createAlternation('egg_wash filling topping frosting glaze marinade batter base layer garnish(?:es)? assembly ingredient')}s?$`,
   'i',
 );
 

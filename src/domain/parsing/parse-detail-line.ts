@@ -2,7 +2,7 @@ import { MAX_SERVINGS, MAX_YIELD_LABEL_LENGTH, MIN_SERVINGS } from '../recipes/l
 import { removeBullet } from './clean-line';
 import { parsePastedQuantity } from './read-measured-amount';
 import { replaceNumberWords } from './replace-number-words';
-import { APPROXIMATION, createAlternation, DIGIT } from './vocabulary';
+import { APPROXIMATION, createAlternation, DIGIT, QUANTITY } from './vocabulary';
 
 export interface RecipeYield {
   servings: number;
@@ -33,6 +33,8 @@ const TIME_PATTERN = new RegExp(
   String.raw`^${TIME_LABEL} ?[:–-]? ?(?:${APPROXIMATION} ?|less than |over )?${DIGIT}[\d¼-¾ ./–to-]{0,12}(?:m|h|mins?|minutes?|hrs?|hours?|days?)\b.{0,30}$`,
   'i',
 );
+/** "Cook 5 minutes, stirring." is an instruction. */
+const TIMED_INSTRUCTION_PATTERN = /^cook (?!time).*(?:[,.]| until | more| per | each )/i;
 const FACT_PATTERN = new RegExp(`^${FACT_LABEL}: `, 'i');
 const YIELD_PATTERN = new RegExp(
   `^${YIELD_LABEL} ?[:–-]? ?(?:(?:serves|makes) )?(${APPROXIMATION} ?|up to )?(.+?)\\.?$`,
@@ -42,10 +44,10 @@ const UNLABELLED_YIELD_PATTERN = new RegExp(
   String.raw`^(?:for )?(\d[\d –to-]{0,8} ${SERVING_NOUN})[.:]?$|^for (\d+):?$`,
   'i',
 );
-const YIELD_VALUE_PATTERN = new RegExp(`^(${DIGIT}(?:(?:[ ./–-]|to|or){0,4}${DIGIT})*) ?(.*)$`, 'i');
+const YIELD_VALUE_PATTERN = new RegExp(`^(${QUANTITY}) ?(?:x )?(.*)$`, 'i');
 const SERVING_NOUN_PATTERN = new RegExp(`^${SERVING_NOUN}?$`, 'i');
 const DETAIL_SEPARATOR_PATTERN = new RegExp(
-  String.raw` ?[|•·] ?|(?<=\d|\d ?[a-z]{1,12})[,;.]? (?:[-–/] )?(?=(?:${YIELD_LABEL}|${TIME_LABEL})\b)`,
+  String.raw` ?[|•·] ?|(?<=\d|\d ?[a-z]{1,12})[,;.]? (?:[-–/] )?(?=(?:${YIELD_LABEL}|${TIME_LABEL})[ :–-]{1,3}(?:${APPROXIMATION} ?)?${DIGIT})`,
   'i',
 );
 
@@ -69,7 +71,7 @@ function parseYield(text: string): RecipeDetail | null {
 }
 
 function parseDetail(text: string): RecipeDetail | null {
-  const isFact = TIME_PATTERN.test(text) || FACT_PATTERN.test(text);
+  const isFact = (TIME_PATTERN.test(text) && !TIMED_INSTRUCTION_PATTERN.test(text)) || FACT_PATTERN.test(text);
   return isFact ? { text, recipeYield: null, isYieldComplete: false } : parseYield(text);
 }
 

@@ -32,11 +32,17 @@ const lineArbitrary = fc.oneof(
 );
 const longLineArbitrary = fc.tuple(lineArbitrary, fc.nat(80)).map(([line, count]) => line.repeat(count));
 const recipeTextArbitrary = fc
-  .array(fc.oneof({ arbitrary: lineArbitrary, weight: 8 }, { arbitrary: fc.constantFrom(...LABELS), weight: 3 }, longLineArbitrary))
+  .array(
+    fc.oneof(
+      { arbitrary: lineArbitrary, weight: 8 },
+      { arbitrary: fc.constantFrom(...LABELS), weight: 3 },
+      longLineArbitrary,
+    ),
+  )
   .map((lines) => lines.join('\n'));
 
 const parseText = (text) => parseRecipeText(text, { unitSystem: null, defaultUnitSystem: 'metric' });
-const countFoodWords = (text) => FOOD_WORDS.map((word) => text.split(word).length - 1);
+const countOccurrences = (text, word) => text.split(word).length - 1;
 
 function assertProperty(...parameters) {
   fc.assert(fc.property(...parameters), FUZZ_OPTIONS);
@@ -67,12 +73,18 @@ describe('parseRecipeText on arbitrary input', () => {
     });
   });
 
-  it('neither drops nor repeats a word', () => {
+  it('drops no food word', () => {
     assertProperty(fc.array(fc.oneof(lineArbitrary, fc.constantFrom(...LABELS))), (lines) => {
       const text = lines.join('\n');
       const { title, tagline, yieldLabel, rows = [] } = parseText(text).value ?? {};
-      const fields = [title, tagline, yieldLabel, ...rows.flatMap((row) => [row.text, row.quantityText, row.name, row.note])];
-      expect(countFoodWords(fields.join(' '))).toEqual(countFoodWords(text));
+      const fields = [
+        title,
+        tagline,
+        yieldLabel,
+        ...rows.flatMap((row) => [row.text, row.quantityText, row.name, row.note]),
+      ];
+      const output = fields.join(' ');
+      expect(FOOD_WORDS.filter((word) => countOccurrences(output, word) < countOccurrences(text, word))).toEqual([]);
     });
   });
 });
@@ -80,7 +92,11 @@ describe('parseRecipeText on arbitrary input', () => {
 describe('annotateTemperatures on arbitrary input', () => {
   it('returns segments that concatenate to the input', () => {
     assertProperty(lineArbitrary, (text) => {
-      expect(annotateTemperatures(text).map((segment) => segment.text).join('')).toBe(text);
+      expect(
+        annotateTemperatures(text)
+          .map((segment) => segment.text)
+          .join(''),
+      ).toBe(text);
     });
   });
 

@@ -12,6 +12,7 @@ import {
   NUMBER_START_PATTERN,
   PACKAGE_NOUN,
   PREPARATION_ADVERB,
+  QUANTITY,
   SIZE_WORD,
   VAGUE_NOUN,
 } from './vocabulary';
@@ -25,7 +26,7 @@ export interface LeadingAmount {
 
 export const NO_AMOUNT: Amount = { quantity: null, quantityText: null, unit: 'count', size: null };
 
-const PART = createAlternation('juice zest rind peel seeds leaves kernels pulp flesh yolks? whites?');
+const PART = createAlternation('juice zest rind peel seeds leaves kernels pulp flesh meat yolks? whites?');
 const PART_MODIFIER = createAlternation(
   `${PREPARATION_ADVERB} ${PART} the and & fresh grated pared squeezed strained scraped`,
 );
@@ -47,8 +48,7 @@ const SINGLE_MEASURE_PATTERN = new RegExp(
   'i',
 );
 
-const NUMBER = String.raw`(?:\d+[ -]?[¼-¾⅐-⅞]|(?:\d+[ -])?${DIGIT}+ ?[/⁄] ?${DIGIT}+|\d*[.,]\d+|${DIGIT}+)`;
-const COUNT_PATTERN = new RegExp(`^${NUMBER}(?:(?: ?[-–—] ?| to | or )${NUMBER})?`, 'i');
+const COUNT_PATTERN = new RegExp(`^${QUANTITY}`, 'i');
 const COUNT_END_PATTERN = /^(?: (?!%|percent|per cent|hundred|thousand|dozen)|[(×*]|x[ \d]|[a-z]{3})/i;
 const DIMENSIONS_PATTERN =
   /^\d+(?:[x×]\d+[ -]?(?:in|cm|")| ?[x×] ?\d+[ -]?(?:inch|in|cm|") (?:\S+ )?(?:pan|tin|dish|tray)\b)/i;

@@ -33,7 +33,10 @@ const NOUN_PATTERN = new RegExp(
 const NOUN_NAME_PATTERN =
   /^(?:rib[ -](?:eye|roast|of beef)|(?:strip|cube) steak|pot (?:roast|barley)|glass noodle|bottle gourd|stem ginger|leaf (?:lettuce|spinach|gelatin))/i;
 const BRACKETED_PATTERN = /^\( ?([^()]*?) ?\)/;
-const DIMENSIONS_PATTERN = new RegExp(String.raw`^${DIGIT}[\d./]*(?:["”″]|-? ?(?:x|×|by)[ -]?(?=\d))`, 'i');
+const DIMENSIONS_PATTERN = new RegExp(
+  String.raw`^${DIGIT}(?:${DIGIT}|[./])*(?:["”″]|- (?:to|or) |-? ?(?:x|×|by)[ -]?(?=\d))`,
+  'i',
+);
 const DIMENSION_WORD_PATTERN = /^-?(?:thick|long|wide|diameter|sized?)\b/i;
 /** After the noun there must be a food: "4 cloves, crushed" is the spice. */
 const NO_FOOD_PATTERN = /^(?:$|[,;]|(?:or|and|for|to|plus)\b)/i;

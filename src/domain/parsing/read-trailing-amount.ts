@@ -27,8 +27,8 @@ export function readTrailingAmount(line: string, unitSystem: UnitSystem): Leadin
     `${tail.slice(0, amountEndIndex)} ${PLACEHOLDER}`,
     unitSystem,
   );
-  // A bare number after a space can be part of the name: "pasta no. 5".
-  const isBareNumber = amount.unit === 'count' && amount.size === null && separator[0] === ' ';
+  // A bare number counts a plural, as in "eggs 2", but otherwise can be part of the name: "pasta no. 5".
+  const isBareNumber = amount.unit === 'count' && amount.size === null && separator[0] === ' ' && !/s$/i.test(food);
   if (amount.quantity === null || description !== PLACEHOLDER || isBareNumber) return null;
   return { amount, notes, description: food + tail.slice(amountEndIndex).replace(/^([^(]*)\)/, '$1') };
 }

@@ -35,7 +35,7 @@ const REMARK_WORD = createAlternation(`
   or_(?:more|less|so|to|as) to(?=_[a-z])
 `);
 const REMARK_PATTERN = new RegExp(
-  String.raw` (?:${REMARK_WORD}(?![a-z'-])|\+ |(?:or|from|with|in) ${DIGIT}|` +
+  String.raw` (?:${REMARK_WORD}(?![a-z'-])|\+ |(?:or|from|with|in) (?!00)${DIGIT}|` +
     String.raw`${ADVERBS}${PARTICIPLE}(?= *$| *\(| (?:and|or|with|in|into|to|on|for|from|then|until|fine|thin|overnight|[a-z]+(?:ly|wise))\b))`,
   'i',
 );
@@ -49,7 +49,7 @@ const ADJECTIVE = createAlternation(`
 const ADJECTIVE_PATTERN = new RegExp(`^${ADJECTIVE}(?:[ ,]+|$)`, 'i');
 const REMARK_CLAUSE_PATTERN = new RegExp(
   String.raw`^(?:${REMARK_WORD}|${PREPARATION_ADVERB}|${PARTICIPLE}|more|any|either|not|homemade|zest|juice|rind|leaves|stalks|stems|[a-z]+less)\b|` +
-    String.raw`\b(?:${PARTICIPLE}|only|reserved|discarded|left|intact|bought|on|off|out|in|into|to|at|with|from)\b|${DIGIT}`,
+    String.raw`\b(?:${PARTICIPLE}|only|parts?|reserved|discarded|left|intact|bought|on|off|out|in|into|to|at|with|from)\b|${DIGIT}`,
   'i',
 );
 const MAX_LIST_ITEM_WORD_COUNT = 7;

@@ -11,6 +11,10 @@ export function createAlternation(words: string): string {
 
 export const DIGIT = String.raw`[\d¼-¾⅐-⅞⁰¹²³⁴-⁹₀-₉]`;
 
+const NUMBER = String.raw`(?:\d+[ -]?[¼-¾⅐-⅞]|(?:\d+[ -])?${DIGIT}+ ?[/⁄] ?${DIGIT}+|\d*[.,]\d+|${DIGIT}+)`;
+/** A number or a range. */
+export const QUANTITY = `${NUMBER}(?:(?: ?[-–—] ?| to | or )${NUMBER})?`;
+
 export const DIGIT_PATTERN = new RegExp(DIGIT);
 export const NUMBER_START_PATTERN = new RegExp(String.raw`^\.?${DIGIT}`);
 
@@ -28,7 +32,7 @@ export const FILL_WORD = createAlternation(`
 /** Describes a slice, piece or bunch rather than the food. */
 export const PORTION_ADJECTIVE = createAlternation(String.raw`
   ${FILL_WORD} very thin thick fat plump long short tiny little huge nice decent hefty healthy leafy whole fresh peeled
-  mini miniature standard regular individual wide [a-z]+_sized?
+  mini miniature standard regular individual wide square(?=_slice) [a-z]+_sized?
 `);
 
 export const PACKAGE_NOUN = createAlternation(`
@@ -65,6 +69,6 @@ export const PREPARATION_WORD = createAlternation(`
 
 /** Follows the name to say what is done to the food. */
 export const PARTICIPLE = createAlternation(`
-  ${PREPARATION_WORD} blanched boiled broken combined cooked cut dissolved divided juiced mixed pitted removed seasoned
-  separated soaked split zested
+  ${PREPARATION_WORD} blanched boiled boned broken combined cooked cut dissolved divided juiced mixed pitted removed seasoned
+  separated shelled skinned soaked split stoned zested
 `);
