@@ -60,3 +60,20 @@ export async function swipeCard(page: Page, title: string) {
   await page.mouse.move(box.x + box.width - 190, box.y + 60, { steps: 12 });
   await page.mouse.up();
 }
+
+export async function submitField(page: Page, name: string, text: string) {
+  const field = page.getByRole('textbox', { name, exact: true });
+  await field.fill(text);
+  await field.press('Enter');
+}
+
+/** Scrolls a virtualised list down until it mounts the button, then clicks it. */
+export async function clickListButton(page: Page, name: string | RegExp) {
+  await expect(async () => {
+    if (await getButton(page, name).isVisible()) return;
+    await page.mouse.move(100, 300);
+    await page.mouse.wheel(0, 200);
+    await expect(getButton(page, name)).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await clickButton(page, name);
+}

@@ -4,6 +4,7 @@ import { formatHint } from '@/domain/quantities/format-hint';
 import { formatMeasurement } from '@/domain/quantities/format-measurement';
 import type { Recipe } from '@/domain/recipes/recipe';
 import type { IngredientRow } from '@/domain/recipes/row';
+import type { RowColour } from '@/domain/recipes/row-colours';
 import { type RecipeTransform, transformIngredient } from '@/domain/recipes/transform-recipe';
 
 import { useFormatOptions } from '../hooks/use-format-options';
@@ -22,9 +23,14 @@ export function useDisplayedRecipe(): DisplayedRecipe {
   return value;
 }
 
-export interface DisplayedIngredient {
+interface DisplayedIngredient {
+  /** The row after the display transform. */
+  row: IngredientRow;
+  colour: RowColour | null;
   measurement: string;
   hint: string | null;
+  /** Amount and name, for example "8 oz Butter" or "Salt, to taste". */
+  summary: string;
   /** The whole row as one phrase, for screen readers. */
   label: string;
 }
@@ -35,6 +41,11 @@ export function useDisplayedIngredient(storedRow: IngredientRow): DisplayedIngre
   const row = transformIngredient(storedRow, recipe, displayTransform);
   const measurement = formatMeasurement(row, options);
   const hint = formatHint(row, options);
-  const phrases = row.quantity === null ? [row.name, measurement] : [`${measurement} ${row.name}`.trim()];
-  return { measurement, hint, label: [...phrases, row.note, hint].filter(Boolean).join(', ') };
+  const summary = row.quantity === null ? joinPhrases([row.name, measurement]) : `${measurement} ${row.name}`.trim();
+  const colour = row.colour ?? recipe.rowColourDefault;
+  return { row, colour, measurement, hint, summary, label: joinPhrases([summary, row.note, hint]) };
+}
+
+function joinPhrases(phrases: (string | null)[]): string {
+  return phrases.filter(Boolean).join(', ');
 }

@@ -11,14 +11,16 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Shown before the title, for example a Back button or an image. */
   leading?: ReactNode;
+  /** Spans a multi-column screen instead of the centred column. */
+  isFullWidth?: boolean;
   /** Shows a Close button after the title. */
   onClose?: () => void;
 }
 
 /** The title row of a screen or sheet. */
-export function ScreenHeader({ title, subtitle, leading, onClose }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, leading, isFullWidth, onClose }: ScreenHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isFullWidth && styles.fullWidth]}>
       {leading}
       <View style={styles.titles}>
         <AppText variant="subtitle" role="heading" numberOfLines={2}>
@@ -37,5 +39,6 @@ export function ScreenHeader({ title, subtitle, leading, onClose }: ScreenHeader
 
 const styles = StyleSheet.create({
   header: { ...COLUMN_STYLE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  fullWidth: { maxWidth: '100%' },
   titles: { flex: 1 },
 });

@@ -9,11 +9,13 @@ import { AppText } from './app-text';
 interface SectionLabelProps {
   text: string;
   colour?: ColourToken;
-  /** Shown after the rule. */
+  /** Secondary text after the rule. */
+  caption?: string;
+  /** An element after the rule. */
   trailing?: ReactNode;
 }
 
-export function SectionLabel({ text, colour = 'textSecondary', trailing }: SectionLabelProps): ReactNode {
+export function SectionLabel({ text, colour = 'textSecondary', caption, trailing }: SectionLabelProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -21,6 +23,11 @@ export function SectionLabel({ text, colour = 'textSecondary', trailing }: Secti
         {text}
       </AppText>
       <View style={styles.rule} />
+      {caption !== undefined && (
+        <AppText variant="caption" colour="textSecondary" style={styles.text}>
+          {caption}
+        </AppText>
+      )}
       {trailing}
     </View>
   );

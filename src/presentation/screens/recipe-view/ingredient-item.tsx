@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { IngredientRow } from '@/domain/recipes/row';
 import { CardSegment, type SegmentPosition } from '@/presentation/components/card-segment';
-import { useDisplayedIngredient, useDisplayedRecipe } from '@/presentation/components/displayed-recipe';
+import { useDisplayedIngredient } from '@/presentation/components/displayed-recipe';
 import { Icon } from '@/presentation/components/icon';
 import { INGREDIENT_ROW_STYLES } from '@/presentation/components/ingredient-row-styles';
 import { IngredientTexts } from '@/presentation/components/ingredient-texts';
@@ -18,9 +18,7 @@ interface IngredientItemProps extends SegmentPosition {
 }
 
 export function IngredientItem({ row, onPress, isFirst, isLast }: IngredientItemProps): ReactNode {
-  const { recipe } = useDisplayedRecipe();
-  const { measurement, hint, label } = useDisplayedIngredient(row);
-  const colour = row.colour ?? recipe.rowColourDefault;
+  const { measurement, hint, label, colour } = useDisplayedIngredient(row);
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} colour={colour}>

@@ -15,3 +15,11 @@ export interface RecipeViewPartProps {
   record: RecipeRecord;
   actions: RecipeViewActions;
 }
+
+export interface TransformSheetProps {
+  /** The record as it was when the sheet opened, so that the sheet's own write does not change its content. */
+  record: RecipeRecord;
+  displayTransform: RecipeTransform;
+  onTransformChange: (transform: RecipeTransform) => void;
+  onClosed: () => void;
+}

@@ -11,14 +11,19 @@ import { Screen } from '@/presentation/components/screen';
 import { useIsWide } from '@/presentation/hooks/use-is-wide';
 import { type ScreenProps, useAppNavigation } from '@/presentation/navigation/routes';
 
+import { ConversionSheet } from './convert/conversion-sheet';
 import { PrimaryActions } from './primary-actions';
 import { QuantityOpacityContext, useQuantityFade } from './quantity-fade';
 import { RecipeBody } from './recipe-body';
 import { RecipeToolbar } from './recipe-toolbar';
 import type { RecipeViewActions } from './recipe-view-props';
+import { ScaleSheet } from './scale/scale-sheet';
 import { ShareSheet } from './share/share-sheet';
 
-type OpenSheet = { kind: 'scale' } | { kind: 'share' } | { kind: 'conversion'; row: IngredientRow };
+type OpenSheet =
+  | { kind: 'share' }
+  | { kind: 'scale'; record: RecipeRecord }
+  | { kind: 'conversion'; record: RecipeRecord; row: IngredientRow };
 
 export function RecipeViewScreen({ route }: ScreenProps<'RecipeView'>): ReactNode {
   const record = useRecipeStore((state) => state.recordsById.get(route.params.recipeId));
@@ -38,12 +43,17 @@ function RecipeView({ record }: { record: RecipeRecord }): ReactNode {
     goBack: () => navigation.goBack(),
     openEditor: () => navigation.navigate('RecipeEditor', { recipeId: recipe.id }),
     openShareSheet: () => setOpenSheet({ kind: 'share' }),
-    openScaleSheet: () => setOpenSheet({ kind: 'scale' }),
-    openConversionSheet: (row) => setOpenSheet({ kind: 'conversion', row }),
+    openScaleSheet: () => setOpenSheet({ kind: 'scale', record }),
+    openConversionSheet: (row) => setOpenSheet({ kind: 'conversion', record, row }),
     changeTransform: (transform) => {
       setDisplayTransform(transform);
       startFade();
     },
+  };
+  const sheetProps = {
+    displayTransform,
+    onTransformChange: actions.changeTransform,
+    onClosed: () => setOpenSheet(null),
   };
 
   return (
@@ -59,6 +69,10 @@ function RecipeView({ record }: { record: RecipeRecord }): ReactNode {
           <Footer>
             <PrimaryActions onOpenScaleSheet={actions.openScaleSheet} />
           </Footer>
+        )}
+        {openSheet?.kind === 'scale' && <ScaleSheet record={openSheet.record} {...sheetProps} />}
+        {openSheet?.kind === 'conversion' && (
+          <ConversionSheet record={openSheet.record} storedRow={openSheet.row} {...sheetProps} />
         )}
       </DisplayedRecipeContext>
       <ShareSheet

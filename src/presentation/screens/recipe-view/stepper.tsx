@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { AdjacentValues } from '@/domain/recipes/scale-steps';
+import type { AdjacentValues } from '@/domain/scaling/scale-steps';
 import { Card } from '@/presentation/components/card';
 import { IconButton } from '@/presentation/components/icon-button';
 import { playHaptic } from '@/presentation/haptics';

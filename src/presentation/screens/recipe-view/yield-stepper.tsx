@@ -4,7 +4,7 @@ import { formatNumber } from '@/domain/quantities/format-number';
 import { UNIT_SYSTEM_LABELS } from '@/domain/quantities/units';
 import { formatYield } from '@/domain/recipes/format-yield';
 import type { Recipe } from '@/domain/recipes/recipe';
-import { getAdjacentServings } from '@/domain/recipes/scale-steps';
+import { getAdjacentServings } from '@/domain/scaling/scale-steps';
 import { getScaleFactor, IDENTITY_TRANSFORM, type RecipeTransform } from '@/domain/recipes/transform-recipe';
 import { AppText } from '@/presentation/components/app-text';
 import { useDisplayedRecipe } from '@/presentation/components/displayed-recipe';

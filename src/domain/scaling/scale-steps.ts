@@ -1,4 +1,4 @@
-import { MAX_SERVINGS, MIN_SERVINGS } from './limits';
+import { MAX_SERVINGS, MIN_SERVINGS } from '../recipes/limits';
 
 export const MIN_FACTOR = 0.1;
 export const MAX_FACTOR = 20;
