@@ -112,8 +112,15 @@ describe('annotateTemperatures', () => {
     'Fry the chops, then move them to a 350°F oven',
     'Wait until the oven reaches 350°F',
     'Turn the heat down to 350°F',
+    'Fry the onions. Cover and cook at 350°F for 2 hours.',
+    'Bring to the boil, cover and cook at 350°F',
+    'Oven -350°F',
   ])('treats %j as an oven setting', (text) => {
     expect(getHints(text)).toEqual(['180°C · gas 4']);
+  });
+
+  it('gives each end of a change its own hint', () => {
+    expect(getHints('Reduce the oven from 220°C to 180°C')).toEqual(['425°F · gas 7', '350°F · gas 4']);
   });
 
   it('judges each temperature of a step separately', () => {
@@ -137,6 +144,7 @@ describe('annotateTemperatures', () => {
     'Turn the tray 180 degrees',
     'Cut 40 cubes',
     'Add 50 fl oz',
+    'Add 100 c.c. water',
     'Turn off the gas 5 minutes early',
   ])('finds no temperature in %j', (text) => {
     expect(getHints(text)).toEqual([]);

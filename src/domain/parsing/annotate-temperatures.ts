@@ -67,6 +67,12 @@ function createHint(group: TemperatureGroup, temperatures: Temperature[], text: 
   return group.some((member) => isOvenSetting(member, text)) ? formatOvenHint(source, group) : formatExactHint(source);
 }
 
+/** True for the first temperature of "350°F to 375°F", but not of the change "from 425°F to 350°F". */
+function isLowerBound({ values, startIndex }: Temperature, separator: string, text: string): boolean {
+  const isChange = /from\s$/i.test(text.slice(Math.max(0, startIndex - 'from '.length), startIndex));
+  return values.length === 1 && !isChange && /^\s?(?:[-–—]|to|and)\s?$/i.test(separator);
+}
+
 function groupTemperatures(temperatures: Temperature[], text: string): TemperatureGroup[] {
   const groups: TemperatureGroup[] = [];
   for (const temperature of temperatures) {
@@ -75,7 +81,7 @@ function groupTemperatures(temperatures: Temperature[], text: string): Temperatu
     const separator = text.slice(previous?.endIndex, temperature.startIndex);
     const repeatsScale = previous?.scale === temperature.scale && previous.isFan === temperature.isFan;
 
-    if (repeatsScale && previous.values.length === 1 && /^\s?(?:[-–—]|to|and)\s?$/i.test(separator)) {
+    if (repeatsScale && isLowerBound(previous, separator, text)) {
       const values = [...previous.values, ...temperature.values];
       group?.splice(-1, 1, { ...previous, values, endIndex: temperature.endIndex });
     } else if (group !== undefined && !repeatsScale && GROUP_SEPARATOR_PATTERN.test(separator)) {

@@ -14,9 +14,10 @@ export interface Temperature {
 /** Without a degree sign or word, a smaller number before "C" is cups: "2 C flour". */
 const MIN_UNMARKED_DEGREES = 30;
 
-const DEGREES = String.raw`[-−]?\d{1,3}(?:[.,]\d{1,2})?`;
+/** A hyphen before three digits is a dash, not a minus sign. */
+const DEGREES = String.raw`(?:[-−]\d{1,2}|\d{1,3})(?:[.,]\d{1,2})?`;
 const DEGREE_MARK = String.raw`(?:[°º˚⁰*o]|deg(?:rees?|s)?\.?)`;
-const SCALE = String.raw`(?:celsius|celcius|centigrade|fahrenheit|farenheit|[cf])(?![a-zà-ÿ\d])|[℃℉]`;
+const SCALE = String.raw`(?:celsius|celcius|centigrade|fahrenheit|farenheit|[cf])(?![a-zà-ÿ\d]|\.c\b)|[℃℉]`;
 const RANGE_SEPARATOR = String.raw`\s?(?:[-–—]|to|and|or)\s?`;
 const FAN = String.raw`(?:fan(?:[-\s](?:forced|assisted))?|convection)(?:\soven)?`;
 const GAS_MARK = String.raw`(?:1/[24]|[¼½]|10|[1-9]½?)(?!\d)`;
@@ -57,8 +58,8 @@ function findDegrees(text: string): Temperature[] {
     const matchEndIndex = match.index + matchedText.length;
     const prefixStartIndex = Math.max(temperatures.at(-1)?.endIndex ?? 0, match.index - FAN_CONTEXT_LENGTH);
     const fanSuffix = FAN_SUFFIX_PATTERN.exec(text.slice(matchEndIndex, matchEndIndex + FAN_CONTEXT_LENGTH))?.[0] ?? '';
-    // A far smaller first number is not a lower bound: "gas 4 or 180C".
-    const isRange = lower !== undefined && (upper < MIN_UNMARKED_DEGREES || lower >= upper / 2);
+    // The first number is not a lower bound in "gas 4 or 180C" or "from 220 to 180C".
+    const isRange = lower !== undefined && lower < upper && (upper < MIN_UNMARKED_DEGREES || lower >= upper / 2);
     temperatures.push({
       scale: /^[c℃]/i.test(scaleText) ? 'celsius' : 'fahrenheit',
       values: isRange ? [lower, upper] : [upper],

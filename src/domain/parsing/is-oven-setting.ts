@@ -7,11 +7,13 @@ const CONTEXT_LENGTH = 200;
 
 const FAT = '(?:oil|fat|lard|ghee|dripping|shortening)';
 const OVEN_CUE = String.raw`(?<!dutch\s)oven(?:\s(?:has\s)?reache[sd])?|bake|roast|grill|broil|air[-\s]?fry(?:er)?`;
-const THERMOMETER_CUE = String.raw`thermometer|probe|internal|reach(?:es|ed)?|registers?|reads|boil|fry(?:er|ing)?|(?:pre)?heat\s(?:\S+\s){0,4}${FAT}`;
+const THERMOMETER_CUE = String.raw`thermometer|probe|internal|reach(?:es|ed)?|registers?|reads|(?<!(?:the|a)\s)boil|fry(?:er|ing)?|(?:pre)?heat\s(?:\S+\s){0,4}${FAT}`;
 
 const CUE_PATTERN = new RegExp(String.raw`\b(?:(${OVEN_CUE})|${THERMOMETER_CUE})\b`, 'gi');
 const SUBSTANCE_PATTERN = new RegExp(String.raw`\b(?:${FAT}|sugar|syrup|caramel|toffee|fudge|candy|jam)\b`, 'i');
 const OVEN_SUFFIX_PATTERN = /^\)?\s(?:preheated\s)?oven/i;
+/** Too long for frying, so frying in an earlier sentence is not a cue. */
+const LONG_DURATION_SUFFIX_PATTERN = /^\)?\sfor\s[^.]{0,16}(?:hour|hr|[2-9]\d\s?min)/i;
 const THERMOMETER_SUFFIX_PATTERN = new RegExp(
   String.raw`^\)?,?\s(?:${FAT}\b|on\s(?:\S+\s){1,3}thermometer|\(?(?:the\s)?(?:soft|firm|hard)[-\s](?:ball|crack))`,
   'i',
@@ -38,5 +40,5 @@ export function isOvenSetting(temperature: Temperature, text: string): boolean {
   const prefix = text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
   const sentence = prefix.split(/[.!?]\s+(?=[A-Z])/).at(-1) ?? '';
   if (SUBSTANCE_PATTERN.test(sentence)) return isLastCueOven(sentence) ?? false;
-  return isLastCueOven(prefix) ?? true;
+  return isLastCueOven(LONG_DURATION_SUFFIX_PATTERN.test(suffix) ? sentence : prefix) ?? true;
 }
