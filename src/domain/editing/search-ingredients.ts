@@ -1,0 +1,54 @@
+import type { Food } from '../foods/food';
+import { findFoodById, FOODS } from '../foods/food-database';
+import { matchFood } from '../foods/match-food';
+import { queryFoods } from '../foods/query-foods';
+import { STAPLE_FOOD_IDS } from '../foods/staple-foods';
+import { type ParsedIngredient, parseIngredientLine } from '../parsing/parse-ingredient-line';
+import { hasQuantity } from '../quantities/amount';
+import type { UnitSystem } from '../quantities/units';
+import type { RecipeRecord } from '../recipes/recipe';
+
+const MAX_USED_FOOD_COUNT = 8;
+/** Bounds the work of opening the picker in a large library. */
+const MAX_SCANNED_RECIPE_COUNT = 100;
+
+export interface IngredientSearch {
+  /** The part of the query that names the food. */
+  name: string;
+  foods: Food[];
+  /** Non-null when the query is a whole line with an amount, such as "2 cups flour, sifted". */
+  line: ParsedIngredient | null;
+}
+
+export function searchIngredientName(query: string): IngredientSearch {
+  return { name: query.trim(), foods: queryFoods(FOODS, query), line: null };
+}
+
+/** Reads an amount out of `query`, unless the number belongs to a food's name, as in "00 flour". */
+export function searchIngredientLine(query: string, unitSystem: UnitSystem): IngredientSearch {
+  const line = parseIngredientLine(query, unitSystem);
+  if (!hasQuantity(line) || matchFood(FOODS, query, unitSystem) !== null) return searchIngredientName(query);
+  return { ...searchIngredientName(line.name), line };
+}
+
+/**
+ * Lists the foods for an empty query: those used most often in the newest `records`, under the name that the user gave
+ * them, then the remaining staples. `records` is ordered from oldest to newest.
+ */
+export function listSuggestedFoods(records: readonly RecipeRecord[]): { usedFoods: Food[]; stapleFoods: Food[] } {
+  const usagesByFoodId = new Map<string, { food: Food; name: string; count: number }>();
+  const ownRecords = records.slice(-MAX_SCANNED_RECIPE_COUNT).filter(({ recipe }) => !recipe.isExample);
+  for (const row of ownRecords.flatMap(({ rows }) => rows)) {
+    if (row.kind !== 'ingredient') continue;
+    const food = findFoodById(row.foodId);
+    if (food === null) continue;
+    usagesByFoodId.set(food.id, { food, name: row.name, count: (usagesByFoodId.get(food.id)?.count ?? 0) + 1 });
+  }
+
+  const usedFoods = [...usagesByFoodId.values()]
+    .sort((first, second) => second.count - first.count)
+    .slice(0, MAX_USED_FOOD_COUNT)
+    .map(({ food, name }) => ({ ...food, name }));
+  const stapleIds = STAPLE_FOOD_IDS.filter((id) => !usedFoods.some((food) => food.id === id));
+  return { usedFoods, stapleFoods: stapleIds.flatMap((id) => findFoodById(id) ?? []) };
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { RowForm } from '@/domain/editing/row-form';
+import { Button } from '@/presentation/components/button';
+import { ButtonRow } from '@/presentation/components/button-row';
+import { Footer } from '@/presentation/components/footer';
+import { FractionKeys } from '@/presentation/components/fraction-keys';
+import { SPACING } from '@/presentation/theme/metrics';
+
+import { USER_CHANGE, useRecipeForm } from './form/form-hooks';
+import { ROW_KIND_LABELS } from './rows/use-row-editing';
+
+const ROW_KINDS = ['ingredient', 'step', 'heading'] as const;
+
+interface EditorFooterProps {
+  /** The index of the row whose quantity is being typed. Null hides the fraction keys. */
+  quantityRowIndex: number | null;
+  onAddRow: (kind: RowForm['kind']) => void;
+}
+
+/** The bar above the keyboard. */
+export function EditorFooter({ quantityRowIndex, onAddRow }: EditorFooterProps): ReactNode {
+  return (
+    <Footer>
+      {quantityRowIndex !== null && <QuantityKeys index={quantityRowIndex} />}
+      <ButtonRow>
+        {ROW_KINDS.map((kind) => (
+          <Button
+            key={kind}
+            variant="secondary"
+            icon="add"
+            label={ROW_KIND_LABELS[kind]}
+            accessibilityLabel={`Add ${kind}`}
+            isCompact
+            onPress={() => onAddRow(kind)}
+            style={styles.button}
+          />
+        ))}
+      </ButtonRow>
+    </Footer>
+  );
+}
+
+function QuantityKeys({ index }: { index: number }): ReactNode {
+  const { control, setFocus, setValue } = useRecipeForm();
+  const name = `rows.${index}.quantityInput` as const;
+  const value = useWatch({ control, name, exact: true });
+
+  function changeQuantity(text: string): void {
+    setValue(name, text, USER_CHANGE);
+    setFocus(name);
+  }
+
+  return <FractionKeys value={value} onChange={changeQuantity} />;
+}
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.xs } });

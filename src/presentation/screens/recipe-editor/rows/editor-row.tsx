@@ -1,0 +1,63 @@
+import { memo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import type { RecipeForm } from '@/domain/editing/recipe-form';
+import { CardSegment } from '@/presentation/components/card-segment';
+import { FADE_DURATION_MS, RADII, SHADOWS } from '@/presentation/theme/metrics';
+
+import { useRowError, useRowForm } from '../form/form-hooks';
+import { CollapsedRow } from './collapsed-row';
+import { ExpandedRow } from './expanded-row';
+import type { OpenPicker } from './use-ingredient-entry';
+import type { ActiveRow, RowActions, RowListItem } from './use-row-editing';
+
+// Reanimated skips both under Reduce Motion.
+const ENTERING = FadeIn.duration(FADE_DURATION_MS);
+const EXITING = FadeOut.duration(FADE_DURATION_MS);
+
+interface EditorRowProps extends Omit<RowListItem, 'key'> {
+  /** Null for a collapsed row. */
+  activeRow: ActiveRow | null;
+  isDragging: boolean;
+  actions: RowActions;
+  onDragStart: () => void;
+  onShowPicker: (picker: OpenPicker) => void;
+}
+
+export const EditorRow = memo(function EditorRow(props: EditorRowProps): ReactNode {
+  const { index, stepNumber, isLast, activeRow, isDragging, actions, onDragStart, onShowPicker } = props;
+  const row = useRowForm(index);
+  const error = useRowError(index);
+  const recipeColour = useWatch<RecipeForm, 'rowColourDefault'>({ name: 'rowColourDefault' });
+  const colour = row.colour ?? recipeColour;
+  const rowProps = { row, index, error, actions };
+
+  return (
+    // A row is expanded when it is added or deleted. Collapsed rows mount and unmount by scrolling, without animation.
+    <Animated.View
+      entering={activeRow ? ENTERING : undefined}
+      exiting={activeRow ? EXITING : undefined}
+      style={isDragging && styles.dragging}
+    >
+      <CardSegment isFirst={index === 0 || isDragging} isLast={isLast || isDragging} colour={colour}>
+        {activeRow ? (
+          <ExpandedRow {...rowProps} pendingAction={activeRow.pendingAction} onShowPicker={onShowPicker} />
+        ) : (
+          <CollapsedRow
+            {...rowProps}
+            stepNumber={stepNumber}
+            isLast={isLast}
+            isColoured={colour !== null}
+            onDragStart={onDragStart}
+          />
+        )}
+      </CardSegment>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  dragging: { borderRadius: RADII.card, boxShadow: SHADOWS.floating, transform: [{ scale: 1.02 }] },
+});

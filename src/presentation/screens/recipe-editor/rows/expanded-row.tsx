@@ -1,0 +1,100 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RowForm } from '@/domain/editing/row-form';
+import { FieldError } from '@/presentation/components/field-error';
+import { IconButton } from '@/presentation/components/icon-button';
+import { SPACING } from '@/presentation/theme/metrics';
+import { FONTS } from '@/presentation/theme/typography';
+
+import { ColourPalette } from '../colour-palette';
+import { USER_CHANGE, useRecipeForm } from '../form/form-hooks';
+import { FormTextField } from '../form/form-text-field';
+import { IngredientFields } from './ingredient-fields';
+import type { OpenPicker } from './use-ingredient-entry';
+import type { ActiveRow, RowActions } from './use-row-editing';
+
+interface ExpandedRowProps extends Pick<ActiveRow, 'pendingAction'> {
+  row: RowForm;
+  index: number;
+  error: string | undefined;
+  actions: RowActions;
+  onShowPicker: (picker: OpenPicker) => void;
+}
+
+export function ExpandedRow({ row, index, error, pendingAction, actions, onShowPicker }: ExpandedRowProps): ReactNode {
+  const { setValue } = useRecipeForm();
+  const viewRef = useRef<View>(null);
+  const shouldFocus = pendingAction === 'focus';
+  const setColour = (colour: RowForm['colour']): void => setValue(`rows.${index}.colour`, colour, USER_CHANGE);
+
+  useEffect(() => {
+    if (pendingAction !== null) actions.revealActiveRow(viewRef.current);
+  }, [actions, pendingAction]);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.row}>
+      <View style={styles.fields}>
+        {row.kind === 'ingredient' && (
+          <IngredientFields row={row} index={index} shouldFocus={shouldFocus} onShowPicker={onShowPicker} />
+        )}
+        {row.kind === 'step' && (
+          <FormTextField
+            name={`rows.${index}.text`}
+            label="Step"
+            placeholder="What happens in this step?"
+            multiline
+            hidesError
+            autoFocus={shouldFocus}
+            containerStyle={styles.stepField}
+            style={styles.stepInput}
+          />
+        )}
+        {row.kind === 'heading' && (
+          <FormTextField
+            name={`rows.${index}.text`}
+            label="Heading"
+            returnKeyType="done"
+            hidesError
+            autoFocus={shouldFocus}
+            containerStyle={styles.headingField}
+            style={styles.headingInput}
+          />
+        )}
+        <View style={styles.buttons}>
+          {row.colour !== null && <IconButton icon="ban-outline" label="No colour" onPress={() => setColour(null)} />}
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${row.kind}`}
+            variant="danger"
+            onPress={() => actions.deleteRow(index)}
+          />
+          <IconButton icon="checkmark" label="Done" variant="tinted" onPress={actions.collapseRow} />
+        </View>
+      </View>
+      <View style={styles.error}>
+        <FieldError message={error} />
+      </View>
+      <ColourPalette label="Row colour" value={row.colour} onChange={setColour} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  fields: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  stepField: { width: '100%' },
+  // A longer step scrolls inside the field, which then keeps the caret visible above the keyboard.
+  stepInput: { minHeight: 88, maxHeight: 144 },
+  headingField: { flexGrow: 1, flexBasis: 150 },
+  headingInput: { fontFamily: FONTS.bold },
+  buttons: { flexDirection: 'row', gap: SPACING.xs },
+  error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,90 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { COLUMN_STYLE } from '@/presentation/components/column-style';
+import { playHaptic } from '@/presentation/haptics';
+import { SPACING } from '@/presentation/theme/metrics';
+
+import type { EditorScroll } from '../use-editor-scroll';
+import { EditorRow } from './editor-row';
+import { NoRowsCard, RowsLabel } from './rows-section';
+import type { OpenPicker } from './use-ingredient-entry';
+import type { RowEditing } from './use-row-editing';
+
+const SCROLL_RETRY_INTERVAL_MS = 80;
+/** Leaves scrolling and the iOS back swipe to their own gesture recognisers. */
+const DRAG_ACTIVATION_DISTANCE = 12;
+const DROP_SPRING = { mass: 0.2, stiffness: 300, damping: 16, energyThreshold: 1e-4 };
+
+interface RowListProps {
+  /** Scrolls with the rows, above them. */
+  header: ReactNode;
+  rowEditing: RowEditing;
+  scroll: EditorScroll;
+  onShowPicker: (picker: OpenPicker) => void;
+}
+
+export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListProps): ReactNode {
+  const { items, activeRow, activeIndex, actions } = rowEditing;
+  const { listRef, headerRef, handleOffsetChange, handleViewportChange } = scroll;
+  const pendingIndex = activeRow?.pendingAction ? activeIndex : -1;
+
+  // Rows vary in height, so the list reaches a distant row one rendered batch at a time. A mounted row clears its
+  // pending action before the first interval ends.
+  useEffect(() => {
+    if (pendingIndex === -1) return undefined;
+    const intervalId = setInterval(
+      () => listRef.current?.scrollToIndex({ index: pendingIndex, animated: false }),
+      SCROLL_RETRY_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
+  }, [listRef, pendingIndex]);
+
+  return (
+    <DraggableFlatList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.key}
+      renderItem={({ item, drag, isActive }) => (
+        <EditorRow
+          index={item.index}
+          stepNumber={item.stepNumber}
+          isLast={item.isLast}
+          activeRow={item.key === activeRow?.key ? activeRow : null}
+          isDragging={isActive}
+          actions={actions}
+          onDragStart={drag}
+          onShowPicker={onShowPicker}
+        />
+      )}
+      ListHeaderComponent={
+        <View ref={headerRef} collapsable={false}>
+          {header}
+          <RowsLabel />
+        </View>
+      }
+      ListEmptyComponent={NoRowsCard}
+      initialNumToRender={12}
+      maxToRenderPerBatch={16}
+      windowSize={5}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={DROP_SPRING}
+      keyboardShouldPersistTaps="handled"
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      onDragBegin={() => playHaptic('impact')}
+      onPlaceholderIndexChange={() => playHaptic('selection')}
+      onDragEnd={({ from, to }) => actions.moveRow(from, to)}
+      onScrollOffsetChange={handleOffsetChange}
+      onContainerLayout={({ layout }) => handleViewportChange(layout.height)}
+      onScrollToIndexFailed={() => listRef.current?.scrollToEnd({ animated: false })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { ...COLUMN_STYLE, paddingBottom: SPACING.lg },
+});

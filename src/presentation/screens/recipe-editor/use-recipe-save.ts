@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import type { RecipeForm } from '@/domain/editing/recipe-form';
+import type { RecipeContent } from '@/domain/recipes/recipe';
+import { useRecipeStore } from '@/presentation/app-context';
+import { playHaptic } from '@/presentation/haptics';
+import { useExclusiveAction } from '@/presentation/hooks/use-exclusive-action';
+import { useUpgradeRequest } from '@/presentation/hooks/use-upgrade-request';
+import { STORAGE_ERROR_MESSAGES } from '@/presentation/messages/storage-errors';
+import { useAppNavigation } from '@/presentation/navigation/routes';
+
+import { useRecipeForm } from './form/form-hooks';
+
+interface RecipeSaveOptions {
+  /** Null inserts a new recipe. */
+  recipeId: string | null;
+  /** Receives the index of the first invalid row, or null when the first error is above the rows. */
+  onInvalid: (rowIndex: number | null) => void;
+  onSaved: () => void;
+}
+
+interface RecipeSave {
+  isSaving: boolean;
+  isSaved: boolean;
+  errorMessage: string | null;
+  saveRecipe: () => void;
+}
+
+/** Validates and stores the form, then leaves the editor for Recipe View. */
+export function useRecipeSave({ recipeId, onInvalid, onSaved }: RecipeSaveOptions): RecipeSave {
+  const { getValues, handleSubmit } = useRecipeForm();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const insertRecipe = useRecipeStore((state) => state.insertRecipe);
+  const updateRecipe = useRecipeStore((state) => state.updateRecipe);
+  const requestUpgrade = useUpgradeRequest();
+  const { isRunning, runAction } = useExclusiveAction();
+  const [savedRecipeId, setSavedRecipeId] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // An effect runs after the render that removes the exit guard. It waits for focus, in case Import has opened on top.
+  useEffect(() => {
+    if (savedRecipeId === null || !isFocused) return;
+    const parentRoute = navigation.getState().routes.at(-2);
+    if (parentRoute?.name === 'RecipeView') navigation.goBack();
+    else navigation.replace('RecipeView', { recipeId: savedRecipeId });
+  }, [isFocused, navigation, savedRecipeId]);
+
+  async function storeContent(content: RecipeContent): Promise<void> {
+    const { newPhotoUri, isStoredPhotoRemoved } = getValues();
+    const newPhoto = newPhotoUri === null ? null : ({ kind: 'file', uri: newPhotoUri } as const);
+    const result = await (recipeId === null
+      ? insertRecipe(content, newPhoto)
+      : updateRecipe(recipeId, content, newPhoto ?? (isStoredPhotoRemoved ? null : 'unchanged')));
+
+    if (result.ok) {
+      playHaptic('success');
+      onSaved();
+      setSavedRecipeId(result.value.recipe.id);
+    } else if (result.error !== 'limit-reached') {
+      setErrorMessage(STORAGE_ERROR_MESSAGES[result.error]);
+    } else if (await requestUpgrade('recipe-limit')) {
+      await storeContent(content);
+    }
+  }
+
+  function reportErrors({ rows: rowErrors, ...detailErrors }: FieldErrors<RecipeForm>): void {
+    playHaptic('warning');
+    const rowIndex = getValues('rows').findIndex((_, index) => rowErrors?.[index] !== undefined);
+    onInvalid(Object.keys(detailErrors).length > 0 ? null : rowIndex);
+  }
+
+  function saveRecipe(): void {
+    Keyboard.dismiss();
+    setErrorMessage(null);
+    runAction(handleSubmit(storeContent, reportErrors));
+  }
+
+  const isSaved = savedRecipeId !== null;
+  return { isSaving: isRunning || isSaved, isSaved, errorMessage, saveRecipe };
+}
