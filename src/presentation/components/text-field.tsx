@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/metrics';
@@ -13,6 +13,8 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Marks the field as invalid when its error is shown elsewhere. */
   isInvalid?: boolean;
+  /** Focuses the field whenever it becomes true, whereas `autoFocus` applies only on mount. */
+  shouldFocus?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
@@ -25,6 +27,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     label,
     error,
     isInvalid = false,
+    shouldFocus = false,
     leading,
     trailing,
     containerStyle,
@@ -32,11 +35,18 @@ export function TextField(props: TextFieldProps): ReactNode {
     style,
     onFocus,
     onBlur,
+    ref,
     ...inputProps
   } = props;
   const styles = useStyles();
   const colours = useColours();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
 
   return (
     <View style={containerStyle}>
@@ -50,6 +60,7 @@ export function TextField(props: TextFieldProps): ReactNode {
       >
         {leading}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colours.textSecondary}

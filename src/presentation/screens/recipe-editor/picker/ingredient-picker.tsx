@@ -69,7 +69,7 @@ export function IngredientPicker({
           placeholder={currentName === null ? 'Try “flour” or “2 tbsp oil”' : 'Search foods'}
           value={query}
           error={nameError}
-          autoFocus
+          shouldFocus
           returnKeyType="next"
           submitBehavior="submit"
           onChangeText={setQuery}

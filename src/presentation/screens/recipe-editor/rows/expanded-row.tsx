@@ -45,7 +45,7 @@ export function ExpandedRow({ row, index, error, pendingAction, actions, onShowP
             placeholder="What happens in this step?"
             multiline
             hidesError
-            autoFocus={shouldFocus}
+            shouldFocus={shouldFocus}
             containerStyle={styles.stepField}
             style={styles.stepInput}
           />
@@ -56,7 +56,7 @@ export function ExpandedRow({ row, index, error, pendingAction, actions, onShowP
             label="Heading"
             returnKeyType="done"
             hidesError
-            autoFocus={shouldFocus}
+            shouldFocus={shouldFocus}
             containerStyle={styles.headingField}
             style={styles.headingInput}
           />

@@ -42,7 +42,7 @@ export function IngredientFields({ row, index, shouldFocus, onShowPicker }: Ingr
           label="Quantity"
           placeholder="Qty"
           hidesError
-          autoFocus={shouldFocus}
+          shouldFocus={shouldFocus}
           onSubmitEditing={submitQuantity}
           containerStyle={{ width: quantityWidth * fontScale }}
         />
