@@ -12,9 +12,9 @@ const commonShape = {
 
 const identityShape = { id: z.string(), recipeId: z.string(), position: z.int().min(0) };
 
-const headingContentSchema = z.object({ kind: z.literal('heading'), ...commonShape });
-const stepContentSchema = z.object({ kind: z.literal('step'), ...commonShape });
-const ingredientContentSchema = z.object({
+export const headingContentSchema = z.object({ kind: z.literal('heading'), ...commonShape });
+export const stepContentSchema = z.object({ kind: z.literal('step'), ...commonShape });
+export const ingredientContentSchema = z.object({
   kind: z.literal('ingredient'),
   ...commonShape,
   ...amountSchema.shape,

@@ -11,6 +11,8 @@ export interface IconRowProps {
   icon: IconName;
   title: string;
   description?: string;
+  /** An emphasised line under the description. */
+  detail?: string;
   /** A bold title, and the icon on a tinted circle. */
   isProminent?: boolean;
   trailing?: ReactNode;
@@ -36,7 +38,7 @@ export function IconRowButton({ onPress, isBusy, trailing, ...rowProps }: IconRo
   return (
     <Touchable
       label={rowProps.title}
-      accessibilityHint={rowProps.description}
+      accessibilityHint={[rowProps.description, rowProps.detail].filter(Boolean).join('. ')}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
@@ -46,7 +48,7 @@ export function IconRowButton({ onPress, isBusy, trailing, ...rowProps }: IconRo
   );
 }
 
-function RowContent({ icon, title, description, isProminent, trailing }: IconRowProps): ReactNode {
+function RowContent({ icon, title, description, detail, isProminent, trailing }: IconRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -58,6 +60,11 @@ function RowContent({ icon, title, description, isProminent, trailing }: IconRow
         {description !== undefined && (
           <AppText variant="caption" colour="textSecondary">
             {description}
+          </AppText>
+        )}
+        {detail !== undefined && (
+          <AppText variant="captionBold" colour="accent">
+            {detail}
           </AppText>
         )}
       </View>

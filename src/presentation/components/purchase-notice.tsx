@@ -19,7 +19,7 @@ const NOTICES: Record<PurchaseError, { message: string; isError: boolean }> = {
     isError: true,
   },
   'nothing-to-restore': {
-    message: "There's no purchase to restore. Are you signed in to the store account that bought Plus?",
+    message: "There's no purchase to restore. Check that you're using the store account that bought Plus.",
     isError: false,
   },
   'purchase-not-cached': {
