@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import type { RecipeRecord } from '@/domain/recipes/recipe';
 import { App } from '@/presentation/app';
 
 import type { LibrarySeed } from '../sample-library';
@@ -59,4 +60,23 @@ export async function fillField(label: string | RegExp, text: string) {
 /** Opens Recipe View from the list. */
 export function openRecipe(title: string) {
   return pressButton(new RegExp(`^${title},`));
+}
+
+/** Renders the app with `record` stored, and opens it. */
+export async function renderRecipe(record: RecipeRecord, options: RenderOptions = {}) {
+  const app = await renderApp({ recipes: [record], ...options });
+  await openRecipe(record.recipe.title);
+  return app;
+}
+
+export function selectOption(name: string | RegExp) {
+  return pressByRole('radio', name);
+}
+
+export function failNextCall(port, methodName: string) {
+  jest.spyOn(port, methodName).mockRejectedValueOnce(new Error(`Injected ${methodName} failure`));
+}
+
+export function listStoredRecords(storage: TestDependencies['storage']): RecipeRecord[] {
+  return [...storage.entries].filter(([key]) => key.startsWith('recipe:')).map(([, json]) => JSON.parse(json));
 }

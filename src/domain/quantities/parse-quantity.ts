@@ -5,7 +5,7 @@ export type NumberError = 'empty' | 'not-a-number' | 'negative' | 'zero-denomina
 const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(?:(?:,\d{3})+|(?: \d{3})+)(?:\.\d+)?$/;
 const DECIMAL_PATTERN = /^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
-const FRACTION_PATTERN = /^(?:(\d+)(?: | ?- ?))?(\d+) ?\/ ?(\d+)$/;
+const FRACTION_PATTERN = /^(?:([1-9]\d*)(?: | ?- ?))?(\d+) ?\/ ?(\d+)$/;
 
 /** Rewrites Unicode digits, fractions, dashes and spaces as ASCII: "1½" becomes "1 1/2". */
 export function normaliseNumberText(text: string): string {

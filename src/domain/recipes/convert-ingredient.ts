@@ -11,9 +11,13 @@ export function convertIngredient(row: NumericIngredient, unit: UnitCode): Numer
   return convertToUnit(row, unit, findFoodById(row.foodId)?.densityGPerMl ?? null);
 }
 
-/** Lists `row` in every compatible unit, its own included: the units of `unitSystem` first, then metric, then the rest. */
+/** Lists `row` in every compatible unit, its own included. Among volumes, those of `unitSystem` come first. */
 export function listConversions(row: NumericIngredient, unitSystem: UnitSystem): NumericIngredient[] {
-  const units = new Set([
+  const units = new Set<UnitCode>([
+    'g',
+    'kg',
+    'oz',
+    'lb',
     ...UNITS_BY_SYSTEM[unitSystem],
     ...UNITS_BY_SYSTEM.metric,
     ...UNITS_BY_SYSTEM.us,

@@ -2,6 +2,7 @@ import { createSuccess, type Result } from '../result';
 import { parsePositiveNumber, type PositiveNumberError } from './parse-positive-number';
 
 const CENTIMETRES_PER_UNIT = { cm: 1, in: 2.54 };
+const DEFAULT_DIMENSIONS = { cm: { widthText: '20', lengthText: '30' }, in: { widthText: '8', lengthText: '12' } };
 
 export interface PanSize {
   shape: 'round' | 'square' | 'rectangle';
@@ -21,4 +22,15 @@ export function calculatePanArea(pan: PanSize): Result<number, PositiveNumberErr
 
   const boundingArea = width.value * length.value * CENTIMETRES_PER_UNIT[pan.lengthUnit] ** 2;
   return createSuccess(pan.shape === 'round' ? (boundingArea * Math.PI) / 4 : boundingArea);
+}
+
+export function createDefaultPan(lengthUnit: PanSize['lengthUnit']): PanSize {
+  return { shape: 'round', lengthUnit, ...DEFAULT_DIMENSIONS[lengthUnit] };
+}
+
+/** A dimension that still has its default follows the unit. A typed one stays as typed. */
+export function changePanUnit(pan: PanSize, lengthUnit: PanSize['lengthUnit']): PanSize {
+  const getDimension = (key: 'widthText' | 'lengthText'): string =>
+    pan[key] === DEFAULT_DIMENSIONS[pan.lengthUnit][key] ? DEFAULT_DIMENSIONS[lengthUnit][key] : pan[key];
+  return { ...pan, lengthUnit, widthText: getDimension('widthText'), lengthText: getDimension('lengthText') };
 }

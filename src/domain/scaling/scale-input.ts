@@ -1,10 +1,9 @@
 import { formatNumber, removeDigitGrouping } from '../quantities/format-number';
 import { isWithinTolerance } from '../quantities/rounding';
-import type { UnitSystem } from '../quantities/units';
 import type { NumericIngredient } from '../recipes/convert-ingredient';
 import type { RecipeRecord } from '../recipes/recipe';
 import { createFailure, createSuccess, type Result } from '../result';
-import { calculatePanArea, type PanSize } from './pan-size';
+import { calculatePanArea, createDefaultPan, type PanSize } from './pan-size';
 import { parsePositiveNumber, type PositiveNumberError } from './parse-positive-number';
 import { MAX_FACTOR, MIN_FACTOR } from './scale-steps';
 import { totalIngredients } from './total-ingredients';
@@ -29,18 +28,14 @@ export function createNumberInput(value: number): NumberInput {
   return { text: removeDigitGrouping(formatNumber(value)), exactValue: value };
 }
 
-function createDefaultPan(unitSystem: UnitSystem): PanSize {
-  return unitSystem === 'metric'
-    ? { shape: 'round', lengthUnit: 'cm', widthText: '20', lengthText: '30' }
-    : { shape: 'round', lengthUnit: 'in', widthText: '8', lengthText: '12' };
-}
-
 /** Creates the input of `mode`, pre-filled to give `targetServings`. Pans start equal, because their size is unknown. */
 export function createScaleInput(mode: ScaleMode, { recipe, rows }: RecipeRecord, targetServings: number): ScaleInput {
   const factor = targetServings / recipe.servings;
   if (mode === 'factor') return { mode, value: createNumberInput(factor) };
-  if (mode === 'panSize')
-    return { mode, source: createDefaultPan(recipe.unitSystem), target: createDefaultPan(recipe.unitSystem) };
+  if (mode === 'panSize') {
+    const pan = createDefaultPan(recipe.unitSystem === 'metric' ? 'cm' : 'in');
+    return { mode, source: pan, target: pan };
+  }
   if (mode === 'availableAmount') {
     const [required] = totalIngredients(rows);
     if (required) return { mode, required, value: createNumberInput(required.quantity * factor) };

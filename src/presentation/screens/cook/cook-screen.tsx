@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatYield } from '@/domain/recipes/format-yield';
-import { groupRows, type RowGroup } from '@/domain/recipes/group-rows';
+import { groupRows } from '@/domain/recipes/group-rows';
+import { listCookSteps } from '@/domain/recipes/list-cook-steps';
 import type { RecipeRecord } from '@/domain/recipes/recipe';
 import type { RecipeTransform } from '@/domain/recipes/transform-recipe';
 import { useRecipeStore } from '@/presentation/app-context';
@@ -21,13 +22,7 @@ import { SPACING } from '@/presentation/theme/metrics';
 
 import { Checklist } from './checklist';
 import { CookFooter } from './cook-footer';
-import { type HeadedStep, StepPage } from './step-page';
-
-function listHeadedSteps(groups: RowGroup[]): HeadedStep[] {
-  return groups.flatMap(({ heading, rows }) =>
-    rows.filter((row) => row.kind === 'step').map((step) => ({ ...step, headingText: heading?.text ?? '' })),
-  );
-}
+import { StepPage } from './step-page';
 
 export function CookScreen({ route: { params } }: ScreenProps<'Cook'>): ReactNode {
   const record = useRecipeStore((state) => state.recordsById.get(params.recipeId));
@@ -51,7 +46,7 @@ function CookMode({
   const [isChecklistSheetOpen, setIsChecklistSheetOpen] = useState(false);
 
   const groups = groupRows(rows);
-  const steps = listHeadedSteps(groups);
+  const steps = listCookSteps(groups);
   const hasIngredients = rows.some((row) => row.kind === 'ingredient');
   const isChecklistBesideStep = isWide && hasIngredients && steps.length > 0;
   const firstPageIndex = steps.length > 0 && (isWide || !hasIngredients) ? 1 : 0;

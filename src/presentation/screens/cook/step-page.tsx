@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { NumberedStep } from '@/domain/recipes/group-rows';
+import type { CookStep } from '@/domain/recipes/list-cook-steps';
 import { AppText } from '@/presentation/components/app-text';
 import { Card } from '@/presentation/components/card';
 import { useDisplayedRecipe } from '@/presentation/components/displayed-recipe';
@@ -13,15 +13,13 @@ import { useIsWide } from '@/presentation/hooks/use-is-wide';
 import { RADII, SPACING } from '@/presentation/theme/metrics';
 import { createThemedStyles } from '@/presentation/theme/theme';
 
+import { StepIngredients } from './step-ingredients';
+
 const SWIPE_ACTIVATION_DISTANCE = 24;
 const SWIPE_DISTANCE = 64;
 
-export interface HeadedStep extends NumberedStep {
-  headingText: string;
-}
-
 interface StepPageProps {
-  step: HeadedStep;
+  step: CookStep;
   stepCount: number;
   onSwipe: (stepOffset: 1 | -1) => void;
 }
@@ -68,6 +66,7 @@ export function StepPage({ step, stepCount, onSwipe }: StepPageProps): ReactNode
                 </AppText>
               </View>
               <StepText text={step.text} variant="instruction" />
+              <StepIngredients step={step} />
             </ScrollView>
           </RowSurface>
         </Card>

@@ -55,7 +55,7 @@ function NoDensityTile({ hasFood }: { hasFood: boolean }): ReactNode {
         <AppText variant="caption" colour="textSecondary">
           {hasFood
             ? "There's no reliable figure for it, and Pottle won't guess."
-            : 'Edit the recipe and pick its name from the food list.'}
+            : 'Edit the recipe to pick it from the food list.'}
         </AppText>
       </View>
     </View>

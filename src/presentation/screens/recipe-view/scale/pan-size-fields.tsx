@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PanSize } from '@/domain/scaling/pan-size';
+import { changePanUnit, type PanSize } from '@/domain/scaling/pan-size';
 import { parsePositiveNumber } from '@/domain/scaling/parse-positive-number';
 import type { ScaleInput } from '@/domain/scaling/scale-input';
 import { AppText } from '@/presentation/components/app-text';
@@ -77,7 +77,7 @@ export function PanSizeFields({ input, pan, getFieldProps, onChange }: PanSizeFi
             label={`${label}, unit`}
             options={LENGTH_UNIT_OPTIONS}
             value={panSize.lengthUnit}
-            onChange={(lengthUnit) => updatePan({ lengthUnit })}
+            onChange={(lengthUnit) => updatePan(changePanUnit(panSize, lengthUnit))}
           />
         </View>
       </Card>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Row } from '@/domain/recipes/row';
 import { listUnscaledMentions, type UnscaledMention } from '@/domain/scaling/list-unscaled-mentions';
@@ -11,6 +12,13 @@ import { SectionLabel } from '@/presentation/components/section-label';
 import { SPACING } from '@/presentation/theme/metrics';
 
 import { PreviewRow } from './preview-row';
+
+/** Clears the footer with the fraction keys, which sits between the list and the keyboard. */
+const FOCUSED_FIELD_OFFSET = 136;
+
+function PreviewScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_OFFSET} {...props} />;
+}
 
 interface PreviewListProps {
   rows: readonly Row[];
@@ -38,6 +46,7 @@ export function PreviewList({ rows, controls, hasChanges }: PreviewListProps): R
       }
       ListFooterComponent={hasChanges ? <UnscaledMentions rows={rows} /> : null}
       maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={PreviewScrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -13,7 +13,7 @@ import type { TransformSheetProps } from '../recipe-view-props';
 import { type ConversionOptions, MeasureControls } from './measure-controls';
 import { PreviewList } from './preview-list';
 import { ScaleActions } from './scale-actions';
-import { type GetFieldProps, readFieldText, type ScaleField, writeFieldText } from './scale-field';
+import { type GetFieldProps, readFieldText, readTypedText, type ScaleField, writeFieldText } from './scale-field';
 import { SizeControls } from './size-controls';
 
 const MAX_NUMBER_LENGTH = 12;
@@ -90,7 +90,7 @@ export function ScaleSheet({ record, displayTransform, onTransformChange, onClos
           <>
             <Button isCompact variant="secondary" label="Done" onPress={finishEditing} />
             <FractionKeys
-              value={readFieldText(input, editedField)}
+              value={readTypedText(input, editedField)}
               onChange={(text) => setInput(writeFieldText(input, editedField, text))}
             />
           </>
