@@ -31,6 +31,7 @@ export default defineConfig<DeviceOptions>({
   webServer: { command: `sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows', use: PHONE },
+    { name: 'benchmark', testDir: 'benchmarks', use: PHONE, fullyParallel: false, timeout: 600_000 },
     ...Object.entries(SCREENSHOT_DEVICES).map(([name, use]) => ({ name, testDir: 'e2e/screenshots', use })),
   ],
 });

@@ -18,9 +18,13 @@ const STORAGE_FAULTS: Record<string, Partial<KeyValueStorage>> = {
 };
 
 function createGeneratedStorage(parameters: URLSearchParams): KeyValueStorage {
+  const startMs = performance.now();
   const rowCount = Number(parameters.get('rowCount') ?? DEFAULT_ROW_COUNT);
   const recipes = generateRecipes(Number(parameters.get('recipeCount')), rowCount);
-  return createMemoryStorage(createLibraryEntries({ recipes, hasPlus: true }));
+  const storage = createMemoryStorage(createLibraryEntries({ recipes, hasPlus: true }));
+  // The launch benchmark subtracts this duration.
+  performance.measure('generate-library', { start: startMs });
+  return storage;
 }
 
 /** Replaces billing with the fake and applies the scenario `parameters` listed in docs/development.md. */

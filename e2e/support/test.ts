@@ -1,5 +1,5 @@
 import { createLibraryEntries, type LibrarySeed } from '@dev/sample-library';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 export interface DeviceOptions {
   safeAreaInsets: { top: number; bottom: number };
@@ -52,13 +52,18 @@ export async function openRecipe(page: Page, title: string) {
   await clickButton(page, new RegExp(`^${title},`));
 }
 
+export async function dragPointer(element: Locator, offset: { x: number; y: number }) {
+  const { mouse } = element.page();
+  await element.hover();
+  const box = (await element.boundingBox())!;
+  await mouse.down();
+  await mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, { steps: 12 });
+  await mouse.up();
+}
+
 /** Swipes a recipe card left, which reveals its Delete button. */
 export async function swipeCard(page: Page, title: string) {
-  const box = (await getButton(page, new RegExp(`^${title},`)).boundingBox())!;
-  await page.mouse.move(box.x + box.width - 20, box.y + 60);
-  await page.mouse.down();
-  await page.mouse.move(box.x + box.width - 190, box.y + 60, { steps: 12 });
-  await page.mouse.up();
+  await dragPointer(getButton(page, new RegExp(`^${title},`)), { x: -150, y: 0 });
 }
 
 export async function submitField(page: Page, name: string, text: string) {

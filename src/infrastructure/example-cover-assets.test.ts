@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { Asset } from 'expo-asset';
 
 import { resolveCoverUri } from './example-cover-assets';
@@ -13,9 +12,9 @@ test('an Android drawable resource is extracted to a file', async () => {
     downloaded: true,
   };
   jest.spyOn(Asset, 'fromModule').mockReturnValue(drawable);
-  jest
-    .spyOn(requireNativeModule('ExpoAsset'), 'downloadAsync')
-    .mockImplementation(async (uri, hash, type) => `file:///cache/${uri}-${hash}.${type}`);
+  jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function extractResource() {
+    return this.downloaded ? this : { localUri: `file:///cache/${this.uri}-${this.hash}.${this.type}` };
+  });
 
   expect(await resolveCoverUri('roast-tomato-soup')).toBe('file:///cache/assets_soup-abc.jpg');
 });

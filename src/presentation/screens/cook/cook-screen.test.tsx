@@ -1,7 +1,10 @@
 import { buildIngredient, buildRecord, buildStep } from '@dev/recipe-builders';
 import { pressButton, pressByRole, renderRecipe, TABLET_WINDOW } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const FLOUR = buildIngredient(200, 'g', 'Flour');
 const STEPS = [buildStep('Sift the flour.'), buildStep('Bake at 180°C.')];
@@ -63,13 +66,16 @@ test('a recipe without steps says so', async () => {
 });
 
 test('the display is kept awake only while cook mode is open', async () => {
-  const activeTags = new Set();
-  const nativeModule = requireNativeModule('ExpoKeepAwake');
-  jest.spyOn(nativeModule, 'activate').mockImplementation(async (tag) => activeTags.add(tag));
-  jest.spyOn(nativeModule, 'deactivate').mockImplementation(async (tag) => activeTags.delete(tag));
+  let isKeptAwake = false;
+  useKeepAwake.mockImplementation(function useFakeKeepAwake() {
+    useEffect(() => {
+      isKeptAwake = true;
+      return () => (isKeptAwake = false);
+    }, []);
+  });
 
   await openCookMode();
-  expect(activeTags.size).toBe(1);
+  expect(isKeptAwake).toBe(true);
   await pressButton('Close');
-  expect(activeTags.size).toBe(0);
+  expect(isKeptAwake).toBe(false);
 });

@@ -12,6 +12,7 @@ import { createThemedStyles } from '@/presentation/theme/theme';
 import { ConversionTiles } from './conversion-tiles';
 
 const DIMENSION_LABELS = { mass: 'Weight', volume: 'Volume' };
+const NO_DENSITY_LABEL = 'No density for this food';
 
 interface ConversionOptionsProps {
   storedRow: NumericIngredient;
@@ -45,17 +46,25 @@ export function ConversionOptions({
 
 function NoDensityTile({ hasFood }: { hasFood: boolean }): ReactNode {
   const styles = useStyles();
+  const advice = hasFood
+    ? "There's no reliable figure for it, and Pottle won't guess."
+    : 'Edit the recipe to pick it from the food list.';
   return (
-    <View accessible aria-disabled style={styles.tile}>
+    <View
+      accessible
+      role="radio"
+      aria-label={`${NO_DENSITY_LABEL}. ${advice}`}
+      aria-checked={false}
+      aria-disabled
+      style={styles.tile}
+    >
       <Icon name="scale-outline" colour="textSecondary" />
       <View style={styles.texts}>
         <AppText variant="bodyBold" colour="textSecondary">
-          No density for this food
+          {NO_DENSITY_LABEL}
         </AppText>
         <AppText variant="caption" colour="textSecondary">
-          {hasFood
-            ? "There's no reliable figure for it, and Pottle won't guess."
-            : 'Edit the recipe to pick it from the food list.'}
+          {advice}
         </AppText>
       </View>
     </View>
