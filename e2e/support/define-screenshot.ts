@@ -5,8 +5,8 @@ import { launchApp, type LaunchOptions, test } from './test';
 const ANIMATION_TIMEOUT_MS = 500;
 const MIN_TARGET_SIZE = 44;
 
-/** A browser has no system font scale, so this multiplies the size of every style rule for text. */
-function scaleFonts(fontScale: number) {
+/** Runs in the page. */
+function scaleFontRules(fontScale: number) {
   const insertRule = CSSStyleSheet.prototype.insertRule;
   CSSStyleSheet.prototype.insertRule = function (rule, index) {
     const scaledRule = rule.replace(
@@ -15,6 +15,18 @@ function scaleFonts(fontScale: number) {
     );
     return insertRule.call(this, scaledRule, index);
   };
+}
+
+/** A browser has no system font scale, so this scales text styles and the constant that Dimensions reports. */
+async function emulateFontScale(page: Page, fontScale: number) {
+  await page.addInitScript(scaleFontRules, fontScale);
+  await page.route('**/*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`),
+    });
+  });
 }
 
 /** Lists the visible controls that have no label or a target under `minSize`. */
@@ -31,13 +43,16 @@ function listInaccessibleControls(minSize: number) {
 /** Captures one state in light and dark as screenshots/<device>/<name>-<scheme>.png, and checks its controls. */
 export function defineScreenshot(name: string, options: LaunchOptions, prepareState?: (page: Page) => Promise<void>) {
   test(name, async ({ page, fontScale }, testInfo) => {
-    if (fontScale !== 1) await page.addInitScript(scaleFonts, fontScale);
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
     await launchApp(page, options);
     await prepareState?.(page);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-      await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}-${colorScheme}.png` });
+      await page.screenshot({
+        animations: 'disabled',
+        path: `screenshots/${testInfo.project.name}/${name}-${colorScheme}.png`,
+      });
     }
     expect(await page.evaluate(listInaccessibleControls, MIN_TARGET_SIZE)).toEqual([]);
   });

@@ -20,7 +20,7 @@ test.each([
   [20, 'ml', 'metric', '1 tbsp + 1 tsp'],
   [36, 'us_tsp', 'us', '¾ cup'],
   [36, 'tsp', 'metric', '180 ml'],
-  [36, 'tsp', 'uk', '6⅓ fl oz'],
+  [4, 'tbsp', 'uk', '60 ml'],
   [4, 'pinch', 'uk', '¼ tsp'],
   [0.0625, 'tsp', 'uk', '1 pinch'],
   [0.2, 'uk_pint', 'uk', '4 fl oz'],
@@ -51,4 +51,8 @@ test('a range whose hints share a unit stays one range', () => {
 
 test('a range whose hints differ in unit names both', () => {
   expect(formatHint({ ...createAmount(5, 'ml'), quantityMax: 15 }, METRIC_OPTIONS)).toBe('1 tsp to 1 tbsp');
+});
+
+test('a range with one end that needs no hint has none', () => {
+  expect(formatHint({ ...createAmount(3, 'tbsp'), quantityMax: 4 }, METRIC_OPTIONS)).toBeNull();
 });

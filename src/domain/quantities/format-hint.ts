@@ -14,15 +14,16 @@ interface BoundHint {
   isExact: boolean;
 }
 
-function createBoundHint(bound: NumericAmount, options: FormatOptions): BoundHint {
+/** Returns null when no hint applies to `bound`, or the hint would repeat it. */
+function createBoundHint(bound: NumericAmount, options: FormatOptions): BoundHint | null {
   const terms = selectHintTerms(bound, options);
-  const total = terms.reduce(
-    (sum, term) =>
-      sum + convertValue(roundQuantityForDisplay(term, options.showFractions).value, term.unit, bound.unit),
-    0,
-  );
+  if (terms.length === 0) return null;
   const separator = UNITS[bound.unit].dimension === 'mass' ? ' ' : ' + ';
   const text = terms.map((term) => formatMeasurement(term, options)).join(separator);
+  if (text === formatMeasurement(bound, options)) return null;
+
+  const getDisplayedValue = (term: NumericAmount): number => roundQuantityForDisplay(term, options.showFractions).value;
+  const total = terms.reduce((sum, term) => sum + convertValue(getDisplayedValue(term), term.unit, bound.unit), 0);
   return { terms, text, isExact: isWithinTolerance(bound.quantity, total, EXACT_HINT_TOLERANCE) };
 }
 
@@ -42,9 +43,8 @@ export function formatHint(amount: Amount, options: FormatOptions): string | nul
   const lower = createBoundHint(createAmount(amount.quantity, amount.unit), options);
   const upper =
     amount.quantityMax === undefined ? lower : createBoundHint(createAmount(amount.quantityMax, amount.unit), options);
-  if (lower.terms.length > 0 && upper.terms.length > 0) {
+  if (lower && upper) {
     const text = joinBoundHints(lower, upper, options);
-    if (text === formatMeasurement(amount, options)) return null;
     return lower.isExact && upper.isExact ? text : `about ${text}`;
   }
 

@@ -3,7 +3,7 @@ import { convertValue, isAtLeast, SPOON_LIMIT_TABLESPOONS } from './convert-amou
 import { type FormatOptions, roundQuantityForDisplay } from './format-measurement';
 import { FRACTION_TOLERANCE, MEASURING_FRACTIONS } from './format-number';
 import { isWithinTolerance, roundToStep } from './rounding';
-import { type UnitCode, UNITS, type UnitSystem } from './units';
+import { type UnitCode, UNITS } from './units';
 
 const MIN_PINCHES_FOR_HINT = 4;
 const SMALLEST_SPOON_TEASPOONS = 1 / 8;
@@ -67,9 +67,8 @@ function expressInPoundsAndOunces(amount: NumericAmount): HintTerms {
   return terms.filter((term) => term.quantity > 0);
 }
 
-function expressLargeSpoonAmount(amount: NumericAmount, unitSystem: UnitSystem): HintTerms {
+function expressLargeSpoonAmount(amount: NumericAmount): HintTerms {
   if (UNITS[amount.unit].system === 'us') return expressInCups(amount);
-  if (unitSystem === 'uk') return expressInUnit(amount, isAtLeast(amount, 1, 'uk_pint') ? 'uk_pint' : 'uk_fl_oz');
   return expressInUnit(amount, isAtLeast(amount, 1, 'l') ? 'l' : 'ml');
 }
 
@@ -79,8 +78,7 @@ function isDisplayedAsDecimal(amount: NumericAmount, options: FormatOptions): bo
 
 function selectSpoonTerms(amount: NumericAmount, spoons: SpoonUnits, options: FormatOptions): HintTerms {
   const [teaspoon, tablespoon] = spoons;
-  if (isAtLeast(amount, MAX_TABLESPOONS_WITHOUT_HINT, tablespoon))
-    return expressLargeSpoonAmount(amount, options.unitSystem);
+  if (isAtLeast(amount, MAX_TABLESPOONS_WITHOUT_HINT, tablespoon)) return expressLargeSpoonAmount(amount);
   const isReadableTeaspoons =
     amount.unit === teaspoon && !isAtLeast(amount, 1, tablespoon) && !isDisplayedAsDecimal(amount, options);
   return isReadableTeaspoons ? [] : expressInSpoons(amount, spoons);

@@ -22,7 +22,7 @@ interface ButtonProps {
   accessibilityLabel?: string;
   variant?: keyof typeof FOREGROUND_COLOURS;
   icon?: IconName;
-  /** 44 pt tall with less padding, for headers and dense bars. */
+  /** 44 pt tall with a smaller label, for headers and dense bars. */
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -63,14 +63,14 @@ const useStyles = createThemedStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     maxWidth: '100%',
     minHeight: MIN_BUTTON_HEIGHT,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },
-  compact: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: SPACING.md, gap: SPACING.xs },
+  compact: { minHeight: MIN_TOUCH_TARGET, gap: SPACING.xs },
   primary: { backgroundColor: colours.accent },
   secondary: { backgroundColor: colours.accentContainer },
   text: { minHeight: MIN_TOUCH_TARGET },

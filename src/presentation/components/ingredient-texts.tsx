@@ -36,7 +36,7 @@ export function IngredientTexts({ name, note, hint, isStruckThrough }: Ingredien
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   name: { width: '100%' },
   detail: { maxWidth: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },

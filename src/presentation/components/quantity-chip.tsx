@@ -27,7 +27,7 @@ export function QuantityChip({ text, isOnColouredRow }: QuantityChipProps): Reac
 const useStyles = createThemedStyles((colours) => ({
   chip: {
     minWidth: 84,
-    maxWidth: 140,
+    maxWidth: 176,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.chip,

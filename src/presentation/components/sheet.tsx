@@ -113,9 +113,8 @@ export function Sheet({ children, onClosed, isFullHeight = false, ref, ...header
         onLayout={isFullHeight ? undefined : (event) => setContentHeight(event.nativeEvent.layout.height)}
         style={[styles.content, isFullHeight ? { height: maxContentHeight } : { maxHeight: maxContentHeight }]}
       >
-        <View style={styles.header}>
-          <ScreenHeader {...headerProps} onClose={() => void closeSheet()} />
-        </View>
+        <ScreenHeader {...headerProps} onClose={() => void closeSheet()} />
+
         {children}
       </View>
     </RawBottomSheet>
@@ -134,5 +133,4 @@ const useStyles = createThemedStyles((colours) => ({
   handle: { backgroundColor: colours.fieldOutline, opacity: 0.6 },
   // Absolute, so that the content is laid out once and not on every frame of the height animation.
   content: { position: 'absolute', top: HANDLE_HEIGHT, left: 0, right: 0 },
-  header: { marginTop: -SPACING.sm },
 }));

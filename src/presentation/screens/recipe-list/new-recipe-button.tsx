@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
   floating: {
     position: 'absolute',
     minHeight: 56,
+    paddingLeft: SPACING.lg,
     paddingRight: SPACING.xl,
     borderRadius: RADII.pill,
     boxShadow: SHADOWS.floating,

@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { groupRows, groupRowsIntoBands, type RowBand } from '@/domain/recipes/group-rows';
 import { Button } from '@/presentation/components/button';
 import { EmptyState } from '@/presentation/components/empty-state';
 import { flattenGroups, type RowListItem } from '@/presentation/components/flatten-groups';
+import { SectionLabel } from '@/presentation/components/section-label';
 import { useIsWide } from '@/presentation/hooks/use-is-wide';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/presentation/theme/metrics';
 
@@ -26,6 +28,7 @@ export function RecipeBody({ record, actions, onPhotoHiddenChange }: RecipeBodyP
   const items: (RowListItem | RowBand)[] = isWide
     ? groupRowsIntoBands(record.rows)
     : flattenGroups(groupRows(record.rows));
+  const lacksOnlySteps = record.rows.length > 0 && record.rows.every((row) => row.kind !== 'step');
   const rowProps = { defaultColour: record.recipe.rowColourDefault, onIngredientPress: actions.openConversionSheet };
 
   return (
@@ -46,6 +49,20 @@ export function RecipeBody({ record, actions, onPhotoHiddenChange }: RecipeBodyP
           <Button label="Add ingredients" icon="add" onPress={actions.openEditor} />
         </EmptyState>
       }
+      ListFooterComponent={
+        lacksOnlySteps ? (
+          <>
+            <SectionLabel text="No steps yet" />
+            <Button
+              variant="secondary"
+              label="Add the method"
+              icon="add"
+              onPress={actions.openEditor}
+              style={styles.addButton}
+            />
+          </>
+        ) : null
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       onScroll={(event) => onPhotoHiddenChange(event.nativeEvent.contentOffset.y > photoHiddenOffset)}
       contentContainerStyle={{
@@ -55,3 +72,5 @@ export function RecipeBody({ record, actions, onPhotoHiddenChange }: RecipeBodyP
     />
   );
 }
+
+const styles = StyleSheet.create({ addButton: { alignSelf: 'flex-start', paddingRight: SPACING.lg } });

@@ -71,7 +71,7 @@ const useStyles = createThemedStyles((colours) => ({
   },
   stepper: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
   wideHeader: { alignItems: 'center', paddingBottom: SPACING.sm },
-  widePhoto: { aspectRatio: 1.75, borderRadius: RADII.sheet },
+  widePhoto: { aspectRatio: 1.9, borderRadius: RADII.sheet },
   wideTitle: { fontSize: 38, lineHeight: 46, letterSpacing: -0.9 },
   wideTagline: { fontSize: 18, lineHeight: 26 },
   wideStepper: { maxWidth: 380 },

@@ -41,7 +41,11 @@ export function RecipeToolbar({
           </AppText>
         )}
       </View>
-      {isWide && record.rows.length > 0 && <PrimaryActions onOpenScaleSheet={actions.openScaleSheet} />}
+      {isWide && record.rows.length > 0 && (
+        <View style={styles.primaryActions}>
+          <PrimaryActions onOpenScaleSheet={actions.openScaleSheet} />
+        </View>
+      )}
       <IconButton icon="create-outline" label="Edit" variant={variant} onPress={actions.openEditor} />
       <View>
         <IconButton
@@ -87,9 +91,10 @@ const useStyles = createThemedStyles((colours) => ({
   wide: { paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.md },
   solid: { borderColor: colours.divider, backgroundColor: colours.background, pointerEvents: 'auto' },
   title: { flex: 1, paddingLeft: SPACING.xs, pointerEvents: 'none' },
+  primaryActions: { minWidth: 330 },
   plusBadge: {
     position: 'absolute',
-    top: -6,
+    bottom: 34,
     right: -SPACING.sm,
     paddingHorizontal: 6,
     borderRadius: RADII.chip,
