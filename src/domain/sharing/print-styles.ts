@@ -3,7 +3,7 @@ import type { PageFormat } from './page-format';
 /**
  * The style sheet for WKWebView's print formatter and Android's WebView.
  *
- * - Columns are floats and rows are blocks, the layout in which WebKit honours `break-inside` most reliably.
+ * - Columns are floats and rows are blocks, so that no page break falls inside a flex or grid container.
  * - Fonts are the systems' own, because both renderers print as soon as the page has loaded.
  * - iOS takes its margins from the print call. Only iOS supports `-webkit-touch-callout`, so only Android gets `@page`.
  */
@@ -54,6 +54,8 @@ h1.long { font-size: 20pt; line-height: 1.15; letter-spacing: 0; }
 .two-columns .ingredients { float: left; width: 42%; }
 .two-columns .steps { float: right; width: 53%; }
 
+/* A PDF's text is in paint order, and only positioned boxes paint in document order among floats. */
+header, .row { position: relative; }
 .row, .unbreakable { break-inside: avoid; }
 .row { padding: 3.5pt 0; }
 .cells { display: flex; align-items: baseline; }
