@@ -7,8 +7,10 @@ import { applyScenario } from './scenario';
 import { createBrowserDocuments } from './stand-ins/browser-documents';
 import { createBrowserPhotoPicker } from './stand-ins/browser-photo-picker';
 import { browserPhotoStorage } from './stand-ins/browser-photo-storage';
+import { preserveCoveredScreenLayout } from './stand-ins/browser-screen-stack';
 
 if (Platform.OS === 'web') {
+  preserveCoveredScreenLayout();
   const parameters = new URLSearchParams(window.location.search);
   const browserDependencies = {
     ...createDeviceDependencies(),

@@ -35,7 +35,7 @@ function listInaccessibleControls(minSize: number) {
     'button, input, textarea, [role=radio], [role=switch], [role=checkbox], [role=link]',
   );
   return [...controls]
-    .filter((control) => control.checkVisibility())
+    .filter((control) => control.checkVisibility({ visibilityProperty: true }))
     .filter((control) => !control.ariaLabel || Math.min(control.offsetWidth, control.offsetHeight) < minSize)
     .map((control) => `${control.ariaLabel ?? control.outerHTML}: ${control.offsetWidth}×${control.offsetHeight}`);
 }
