@@ -45,3 +45,8 @@ export interface Food {
   /** How often recipes use the food, from 0 (rarely) to 3 (most often). Ranks search results. */
   popularity: number;
 }
+
+/** True for dairy butter, and false for nut and fruit butters. */
+export function isButter(food: Food | null): boolean {
+  return food?.category === 'Dairy' && food.id.endsWith('butter');
+}

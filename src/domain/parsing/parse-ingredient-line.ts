@@ -1,4 +1,4 @@
-import { type Amount, hasQuantity, MAX_QUANTITY, MAX_QUANTITY_TEXT_LENGTH } from '../quantities/amount';
+import { type Amount, exceedsQuantityLimit, hasQuantity, MAX_QUANTITY_TEXT_LENGTH } from '../quantities/amount';
 import type { UnitSystem } from '../quantities/units';
 import { MAX_INGREDIENT_NAME_LENGTH, MAX_NOTE_LENGTH } from '../recipes/limits';
 import { normaliseLine, removeBullet } from './clean-line';
@@ -49,8 +49,8 @@ export function keepAsTyped(amount: Amount, text: string): ParsedIngredient {
   return { ...amount, name: text.slice(0, nameEndIndex), note: text.slice(nameEndIndex).trim() };
 }
 
-function isWithinLimits({ quantity, quantityMax, quantityText }: Amount): boolean {
-  return (quantityMax ?? quantity ?? 0) <= MAX_QUANTITY && (quantityText ?? '').length <= MAX_QUANTITY_TEXT_LENGTH;
+function isWithinLimits(amount: Amount): boolean {
+  return !exceedsQuantityLimit(amount) && (amount.quantityText ?? '').length <= MAX_QUANTITY_TEXT_LENGTH;
 }
 
 /**

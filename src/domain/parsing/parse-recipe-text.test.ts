@@ -229,6 +229,10 @@ describe('ingredient rows', () => {
     expect(parseRow('50g butter, melted').foodId).toBe('butter');
   });
 
+  it('links the tinned form of a food that comes in a tin', () => {
+    expect(parseRow('400g tin chickpeas').foodId).toBe('cooked-chickpeas');
+  });
+
   it('does not link a food by part of its name', () => {
     expect(parseRow('1 butter lettuce').foodId).not.toBe('butter');
   });

@@ -56,7 +56,10 @@ function createRows({ kind, text, ingredient }: Item, unitSystem: UnitSystem): P
   const needsReview = isDoubtfulIngredient(ingredient);
   const content = needsReview && ingredient.quantity === null ? keepAsTyped(NO_AMOUNT, text) : ingredient;
   if (content.note.length > MAX_NOTE_LENGTH) return createTextRows('step', text, true);
-  const foodId = matchFood(FOODS, content.name, unitSystem)?.id ?? null;
+  // The tinned form of a pulse is a separate food with another density.
+  const isTinned = /\b(?:tin|can)s?\b/i.test(`${content.unit} ${content.note}`);
+  const tinnedFood = isTinned ? matchFood(FOODS, `tinned ${content.name}`, unitSystem) : null;
+  const foodId = (tinnedFood ?? matchFood(FOODS, content.name, unitSystem))?.id ?? null;
   return [{ kind: 'ingredient', text: '', colour: null, ...content, foodId, needsReview }];
 }
 

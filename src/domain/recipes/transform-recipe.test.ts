@@ -72,6 +72,8 @@ test.each([
   [1, 'us_cup', null, 'metric', '237 ml'],
   [1, 'us_cup', 'unknown-food', 'metric', '237 ml'],
   [1, 'us_cup', 'butter', null, '8 oz'],
+  [2, 'stick', 'unsalted-butter', 'metric', '227 g'],
+  [2, 'stick', 'celery', 'metric', '2 sticks'],
 ])(
   'shouldConvertVolumeToMass turns %d %s of %s, with target system %s, into "%s"',
   (quantity, unit, foodId, targetUnitSystem, expected) => {

@@ -1,8 +1,8 @@
-import { findFoodById } from '../foods/food-database';
-import { exceedsQuantityLimit, hasQuantity } from '../quantities/amount';
-import { convertToSystem, convertToUnit, isAtLeast, SPOON_LIMIT_TABLESPOONS } from '../quantities/convert-amount';
+import { exceedsQuantityLimit } from '../quantities/amount';
+import { convertToSystem } from '../quantities/convert-amount';
 import { scaleAmount } from '../quantities/scale-amount';
-import { UNITS, type UnitSystem } from '../quantities/units';
+import type { UnitSystem } from '../quantities/units';
+import { convertButterSticksToMass, convertDryVolumeToMass } from './convert-ingredient';
 import { MAX_SERVINGS, MIN_SERVINGS } from './limits';
 import type { Recipe, RecipeRecord } from './recipe';
 import type { IngredientRow } from './row';
@@ -24,14 +24,6 @@ export const IDENTITY_TRANSFORM: RecipeTransform = {
   fixedUnitRowIds: [],
 };
 
-/** Returns `row` in grams when it is a non-liquid food with a density, measuring 3 tbsp or more. Otherwise null. */
-export function convertDryVolumeToMass(row: IngredientRow): IngredientRow | null {
-  if (!hasQuantity(row) || UNITS[row.unit].dimension !== 'volume') return null;
-  const food = findFoodById(row.foodId);
-  if (food === null || food.isLiquid || !isAtLeast(row, SPOON_LIMIT_TABLESPOONS, 'us_tbsp')) return null;
-  return convertToUnit(row, 'g', food.densityGPerMl);
-}
-
 export function getScaleFactor(recipe: Recipe, transform: RecipeTransform): number {
   return (transform.targetServings ?? recipe.servings) / recipe.servings;
 }
@@ -40,8 +32,10 @@ export function transformIngredient(row: IngredientRow, recipe: Recipe, transfor
   const scaled = scaleAmount(row, getScaleFactor(recipe, transform));
   if (transform.fixedUnitRowIds.includes(row.id)) return scaled;
 
-  const mass = transform.shouldConvertVolumeToMass ? convertDryVolumeToMass(scaled) : null;
-  if (mass !== null) return convertToSystem(mass, transform.targetUnitSystem ?? recipe.unitSystem);
+  if (transform.shouldConvertVolumeToMass) {
+    const mass = convertDryVolumeToMass(scaled) ?? convertButterSticksToMass(scaled);
+    if (mass !== null) return convertToSystem(mass, transform.targetUnitSystem ?? recipe.unitSystem);
+  }
   return transform.targetUnitSystem === null ? scaled : convertToSystem(scaled, transform.targetUnitSystem);
 }
 

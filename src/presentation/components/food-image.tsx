@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Food, FoodCategory } from '@/domain/foods/food';
+import { type Food, type FoodCategory, isButter } from '@/domain/foods/food';
 
 import { RADII, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
@@ -36,7 +36,7 @@ const CATEGORY_ILLUSTRATIONS: Record<FoodCategory, IllustrationName> = {
 
 function selectIllustration(food: Food | null): IllustrationName {
   if (food === null) return 'bowl';
-  return food.category === 'Dairy' && food.id.endsWith('butter') ? 'butter' : CATEGORY_ILLUSTRATIONS[food.category];
+  return isButter(food) ? 'butter' : CATEGORY_ILLUSTRATIONS[food.category];
 }
 
 /** The image of a food's category, on a rounded tile. A null `food` is a free-text ingredient. */

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasQuantity, mapRange } from '@/domain/quantities/amount';
-import { convertValue } from '@/domain/quantities/convert-amount';
+import { hasQuantity } from '@/domain/quantities/amount';
 import { formatMeasurement } from '@/domain/quantities/format-measurement';
+import { convertButterSticksToMass } from '@/domain/recipes/convert-ingredient';
 import type { IngredientRow } from '@/domain/recipes/row';
 import { AppText } from '@/presentation/components/app-text';
 import { Card } from '@/presentation/components/card';
 import { SPACING } from '@/presentation/theme/metrics';
-
-const OUNCES_PER_BUTTER_STICK = 4;
 
 function explainAmount(row: IngredientRow): { title: string; message: string } {
   if (row.unit === 'pinch') {
@@ -24,10 +22,10 @@ function explainAmount(row: IngredientRow): { title: string; message: string } {
       message: "There's no number to convert, so it stays the same at any size. Edit the recipe to give it an amount.",
     };
   }
-  if (row.unit === 'stick' && row.foodId?.endsWith('butter')) {
-    const grams = mapRange(row, (sticks) => convertValue(sticks * OUNCES_PER_BUTTER_STICK, 'oz', 'g'));
+  const butterMass = convertButterSticksToMass(row);
+  if (butterMass !== null) {
     return {
-      title: `That's ${formatMeasurement({ ...row, ...grams, unit: 'g' }, { showFractions: false, unitSystem: 'metric' })}`,
+      title: `That's ${formatMeasurement(butterMass, { showFractions: false, unitSystem: 'metric' })}`,
       message: 'A US stick of butter is 4 oz, or half a cup.',
     };
   }
