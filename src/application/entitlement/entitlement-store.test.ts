@@ -106,6 +106,17 @@ describe('buyPlus', () => {
     expect(store.getState()).toMatchObject({ entitlement: { plus: true, state: 'active' }, purchaseError: null });
   });
 
+  test('reports no error for a retry that fails after the first attempt succeeded', async () => {
+    const billing = createFakeBilling({ delayMs: BILLING_TIMEOUT_MS + 1000 });
+    const store = await loadStore(billing);
+    await runAction(store, 'buyPlus', BILLING_TIMEOUT_MS);
+
+    billing.buy = createFakeBilling({ buyResult: 'refused', delayMs: 2000 }).buy;
+    await runAction(store, 'buyPlus', 2000);
+
+    expect(store.getState()).toMatchObject({ entitlement: { plus: true }, purchaseError: null, pendingMethod: null });
+  });
+
   test('unlocks when the write fails', async () => {
     const storage = { ...createMemoryStorage(), setItem: () => Promise.reject(new Error('Disk full')) };
     const store = await loadStore(createFakeBilling(), storage);

@@ -79,6 +79,9 @@ export function createEntitlementStore({
       setProgress('pending', method, null);
 
       const status = await requestFinalStatus(billing, method, (purchaseRef) => void activatePlus(purchaseRef));
+      // An earlier request succeeded in the meantime, which makes this purchase's outcome irrelevant.
+      if (method !== 'restore' && getState().entitlement.plus) return true;
+
       if (status.state === 'active') await activatePlus(status.purchaseRef);
       else if (status.state === 'failed') setProgress('failed', null, status.error);
       else setProgress('none', null, method === 'restore' ? 'nothing-to-restore' : null);
