@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, type Page } from '@playwright/test';
 
 import { FIVE_RECIPES } from '../support/sample-recipes';
@@ -8,6 +10,18 @@ const VERSION_1_FILE_PATH = 'src/domain/sharing/fixtures/version-1.pottle';
 async function pickFile(page: Page, filePath: string) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Import a recipe')]);
   await fileChooser.setFiles(filePath);
+}
+
+/** In the browser, dropping a file on the page stands in for opening it from another app. */
+function dropFile(page: Page, filePath: string) {
+  return page.evaluate(
+    (text) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([text], 'Recipe.pottle'));
+      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    readFileSync(filePath, 'utf8'),
+  );
 }
 
 /** Reads a stored recipe and its photo, without the fields that each device assigns. */
@@ -59,4 +73,16 @@ test('sending continues after a purchase', async ({ page }) => {
   const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Continue')]);
 
   expect(download.suggestedFilename()).toBe('Blueberry Pancakes.pottle');
+});
+
+test('importing an opened file keeps the changes in an open editor', async ({ page }) => {
+  await launchApp(page);
+  await clickButton(page, 'New recipe');
+  const titleField = page.getByRole('textbox', { name: 'Title', exact: true });
+  await titleField.fill('Half-written stew');
+
+  await dropFile(page, VERSION_1_FILE_PATH);
+  await clickButton(page, 'Import');
+
+  await expect(titleField).toHaveValue('Half-written stew');
 });

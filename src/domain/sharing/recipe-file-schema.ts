@@ -46,15 +46,19 @@ function dropStaleUnrounded<Row extends IngredientContent>(row: Row): Row {
 }
 
 /** For the sender's ids and timestamps. An import assigns its own, so an invalid one is no reason to refuse a file. */
-const informationalText = z.string().optional().catch(undefined);
+const informationalTextSchema = z.string().optional().catch(undefined);
 
 const recipeSchema = recipeDetailsSchema.extend({
   isExample: z.boolean().optional().catch(undefined),
-  createdAt: informationalText,
-  updatedAt: informationalText,
+  createdAt: informationalTextSchema,
+  updatedAt: informationalTextSchema,
 });
 
-const rowIdentityShape = { id: informationalText, recipeId: informationalText, position: z.number().optional() };
+const rowIdentityShape = {
+  id: informationalTextSchema,
+  recipeId: informationalTextSchema,
+  position: z.number().optional(),
+};
 
 const rowSchema = z.discriminatedUnion('kind', [
   headingContentSchema.extend(rowIdentityShape),

@@ -1,7 +1,7 @@
 import type { RowContent } from '@/domain/recipes/row';
 
 export function formatCount(count: number, noun: RowContent['kind'] | 'row'): string {
-  return `${count} ${count === 1 ? noun : `${noun}s`}`;
+  return `${count}\u00A0${count === 1 ? noun : `${noun}s`}`;
 }
 
 /** Counts the rows of each of `kinds`, for example "9 ingredients, 1 step". */

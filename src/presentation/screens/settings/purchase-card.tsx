@@ -33,7 +33,7 @@ export function PurchaseCard(): ReactNode {
       <IconRowButton
         icon="bag-check-outline"
         title="Restore purchase"
-        description={isPending ? 'Checking with the store…' : 'If you bought Plus on another device'}
+        description={isPending ? 'Checking with the store…' : "If you've bought Plus before"}
         isBusy={isPending}
         onPress={() => void restoreAndReport()}
       />

@@ -10,9 +10,9 @@ import { IconRow, type IconRowProps } from '@/presentation/components/icon-row';
 import { HERO_OVERLAP } from './upgrade-hero';
 
 const BENEFITS: IconRowProps[] = [
-  { icon: 'infinite-outline', title: 'Unlimited recipes', description: 'Keep your whole cookbook here' },
+  { icon: 'infinite-outline', title: 'Unlimited recipes', description: 'Keep your whole cookbook' },
   { icon: 'document-text-outline', title: 'Print-ready PDFs', description: 'Laid out like a cookbook page' },
-  { icon: 'paper-plane-outline', title: 'Send recipes', description: 'By e-mail or to a phone nearby' },
+  { icon: 'paper-plane-outline', title: 'Send recipes', description: 'By e-mail or nearby sharing' },
 ];
 
 export function BenefitList(): ReactNode {

@@ -16,11 +16,18 @@ import { createThemedStyles } from '@/presentation/theme/theme';
 /** The height of the hero's lower edge that the benefit list covers. */
 export const HERO_OVERLAP = SPACING.xxl;
 
+/** Window heights. A short window omits the artwork, so that every benefit is visible. A tall one has larger text. */
+const SHORT_WINDOW_HEIGHT = 660;
+const TALL_WINDOW_HEIGHT = 1000;
+/** The height of everything on the screen except the artwork. */
+const CONTENT_HEIGHT = 590;
+const MAX_COVER_WIDTH = 300;
+
 const REASON_SENTENCES: Record<UpgradeReason, string> = {
   'recipe-limit': `You've filled your ${FREE_RECIPE_LIMIT} free recipes.\nMake room for the rest.`,
-  pdf: 'Turn this recipe into a page\nto print, pin up or pass on.',
-  send: 'Send this recipe to a friend,\nphoto and all.',
-  settings: 'Keep every recipe you love,\nand share the best ones.',
+  pdf: 'Turn this recipe into a page.\nPrint it or pass it on.',
+  send: 'Send this recipe to a friend.\nThey can import it for free.',
+  settings: 'Keep every recipe you love.\nShare the best ones.',
 };
 
 const ACTIVE_SENTENCE = "It's all yours.\nThank you, and happy cooking!";
@@ -29,22 +36,33 @@ export function UpgradeHero({ reason }: { reason: UpgradeReason }): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const hasPlus = useHasPlus();
+  const isTall = height >= TALL_WINDOW_HEIGHT;
+  const coverWidth = Math.min(width * 0.35, (height - CONTENT_HEIGHT) * 0.8, MAX_COVER_WIDTH);
   useAnnouncement(hasPlus ? ACTIVE_SENTENCE : undefined);
 
   return (
     <PlusGradient style={styles.hero}>
-      <View style={styles.artwork}>
-        <CoverPair coverWidth={Math.min(width * 0.38, height * (height < 700 ? 0.14 : 0.24))} />
-        {hasPlus && (
-          <Animated.View entering={ZoomIn.duration(FADE_DURATION_MS)} style={styles.activeBadge}>
-            <Icon name="checkmark" size={28} colour="plusBadgeForeground" />
-          </Animated.View>
-        )}
-      </View>
-      <AppText variant="display" colour="photoOverlayForeground" role="heading" maxFontSizeMultiplier={1.4} isCentred>
+      {height > SHORT_WINDOW_HEIGHT && (
+        <View style={[styles.artwork, { marginBottom: SPACING.md + coverWidth * 0.1 }]}>
+          <CoverPair coverWidth={coverWidth} />
+          {hasPlus && (
+            <Animated.View entering={ZoomIn.duration(FADE_DURATION_MS)} style={styles.activeBadge}>
+              <Icon name="checkmark" size={28} colour="plusBadgeForeground" />
+            </Animated.View>
+          )}
+        </View>
+      )}
+      <AppText
+        variant="display"
+        colour="photoOverlayForeground"
+        role="heading"
+        maxFontSizeMultiplier={1.2}
+        isCentred
+        style={isTall && styles.largeTitle}
+      >
         Pottle Plus
       </AppText>
-      <AppText colour="photoOverlayForeground" isCentred>
+      <AppText variant={isTall ? 'instruction' : 'body'} colour="photoOverlayForeground" isCentred>
         {hasPlus ? ACTIVE_SENTENCE : REASON_SENTENCES[reason]}
       </AppText>
     </PlusGradient>
@@ -61,7 +79,8 @@ const useStyles = createThemedStyles((colours) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: HERO_OVERLAP + SPACING.lg,
   },
-  artwork: { alignItems: 'center', marginBottom: SPACING.xl },
+  artwork: { alignItems: 'center' },
+  largeTitle: { fontSize: 52, lineHeight: 64, letterSpacing: -1.2 },
   activeBadge: {
     position: 'absolute',
     bottom: -SPACING.lg,

@@ -25,7 +25,7 @@ const OPTIONS: ShareOption[] = [
     action: 'pdf',
     icon: 'document-text-outline',
     title: 'PDF',
-    purpose: 'A page to print or share',
+    purpose: 'To print or share',
     progressText: 'Laying out the page…',
   },
   {
@@ -38,7 +38,7 @@ const OPTIONS: ShareOption[] = [
 ];
 
 function describeSize(recipe: Recipe): string {
-  return `${formatYield(recipe)} · ${UNIT_SYSTEM_LABELS[recipe.unitSystem]}`;
+  return `${formatYield(recipe)}, ${UNIT_SYSTEM_LABELS[recipe.unitSystem]}`;
 }
 
 function describeSizes(record: RecipeRecord, displayTransform: RecipeTransform): Record<ShareAction, string> {
