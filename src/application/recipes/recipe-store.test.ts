@@ -61,6 +61,16 @@ describe('loading', () => {
     expect([store.getState().loadStatus, listTitles(store)]).toEqual(['failed', []]);
   });
 
+  test.each([
+    ['insertRecipe', [SOUP, null]],
+    ['restoreExamples', []],
+  ])('%s is refused after a failed read', async (methodName, parameters) => {
+    const dependencies = createTestDependencies();
+    jest.spyOn(dependencies.storage, 'getItems').mockRejectedValue(new Error('Injected read failure'));
+    const store = await launchRecipeStore(dependencies);
+    expect(await store.getState()[methodName](...parameters)).toEqual({ ok: false, error: 'library-not-loaded' });
+  });
+
   test('the order is the same after a restart', async () => {
     const { store, restartStore } = await launchDevice();
     expect(listTitles(await restartStore())).toEqual(listTitles(store));

@@ -13,7 +13,7 @@ import {
   type SaveError,
 } from './recipe-repository';
 
-type InsertError = SaveError | 'limit-reached';
+type InsertError = SaveError | 'limit-reached' | 'library-not-loaded';
 type UpdateError = SaveError | 'recipe-not-found';
 type ReplaceError = SaveError | 'recipe-changed';
 export type RecipeStoreError = InsertError | UpdateError | ReplaceError;
@@ -130,6 +130,7 @@ export function createRecipeStore(dependencies: RecipeStoreDependencies): Recipe
 
       insertRecipe: (content, photo) =>
         enqueueWrite(async () => {
+          if (getState().loadStatus !== 'ready') return createFailure('library-not-loaded');
           if (isAtLimit()) return createFailure('limit-reached');
           const identity = { id: createId(), photoUri: null, isExample: false, createdAt: new Date().toISOString() };
           return commitRecord(buildRecord(content, identity), photo);
@@ -171,6 +172,7 @@ export function createRecipeStore(dependencies: RecipeStoreDependencies): Recipe
 
       restoreExamples: () =>
         enqueueWrite(async () => {
+          if (getState().loadStatus !== 'ready') return createFailure('library-not-loaded');
           if (listMissingExamples(getState()).length > 0 && isAtLimit()) return createFailure('limit-reached');
           return addMissingExamples();
         }),

@@ -1,11 +1,10 @@
 import type { z } from 'zod';
 
+import { MAX_STORED_VALUE_BYTES } from '@/domain/recipes/limits';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 
 import type { KeyValueStorage } from '../ports/key-value-storage';
 
-/** Android writes a larger value but cannot read it back: its SQLite cursor window holds 2 MB. */
-const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 export type WriteError = 'write-failed' | 'value-too-large';
@@ -21,8 +20,8 @@ export function parseStoredJson<Value>(json: string | null, schema: z.ZodType<Va
 }
 
 function exceedsValueLimit(json: string): boolean {
-  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return false;
-  return new TextEncoder().encode(json).length > MAX_VALUE_BYTES;
+  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_STORED_VALUE_BYTES) return false;
+  return new TextEncoder().encode(json).length > MAX_STORED_VALUE_BYTES;
 }
 
 export async function writeJson(

@@ -1,7 +1,8 @@
+import { MAX_STORED_VALUE_BYTES } from '../recipes/limits';
 import type { RecipeContent, RecipeRecord } from '../recipes/recipe';
 
 /** The storage limit of one value, less the version field that is stored with a record. */
-export const MAX_RECORD_BYTES = 1_900_000 - '"schemaVersion":1,'.length;
+export const MAX_RECORD_BYTES = MAX_STORED_VALUE_BYTES - '"schemaVersion":1,'.length;
 
 const PLACEHOLDER_ID = '00000000-0000-0000-0000-000000000000';
 const PLACEHOLDER_TIMESTAMP = new Date(0).toISOString();

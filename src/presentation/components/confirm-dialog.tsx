@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
@@ -17,7 +18,7 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
-/** Confirms a destructive action. Visible while mounted. */
+/** Confirms a destructive action. Visible while mounted on the focused screen. */
 export function ConfirmDialog({
   title,
   message,
@@ -27,8 +28,10 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type ComponentRef,
   type PropsWithChildren,
@@ -42,6 +43,7 @@ export function Sheet({ children, onClosed, isFullHeight = false, ref, ...header
   const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const rawSheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
@@ -59,6 +61,11 @@ export function Sheet({ children, onClosed, isFullHeight = false, ref, ...header
   useEffect(() => {
     if (!isClosingRef.current) rawSheetRef.current?.open();
   }, [sheetHeight]);
+
+  // A file opened from another app pushes Import, which an open modal would cover.
+  useEffect(() => {
+    if (!isScreenFocused) rawSheetRef.current?.close();
+  }, [isScreenFocused]);
 
   const finishClosing = useEffectEvent(() => {
     onClosed();
