@@ -106,5 +106,7 @@ const useStyles = createThemedStyles((colours) => ({
     color: colours.text,
     fontFamily: FONTS.medium,
     fontSize: TEXT_STYLES.body.fontSize,
+    // With the font's proportional figures, "1 1/2" reads as "11/2".
+    fontVariant: ['tabular-nums'],
   },
 }));

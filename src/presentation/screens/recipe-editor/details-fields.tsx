@@ -128,7 +128,7 @@ function UnitSystemField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  details: { gap: SPACING.sm, paddingTop: SPACING.md },
   photoLine: { flexDirection: 'row', gap: SPACING.sm },
   titles: { flex: 1, gap: SPACING.sm },
   title: { fontFamily: FONTS.bold },

@@ -11,7 +11,7 @@ import { SPACING } from '@/presentation/theme/metrics';
 
 export function PasteBanner({ onPress }: { onPress: () => void }): ReactNode {
   return (
-    <Card>
+    <Card style={styles.card}>
       <Touchable label="Paste a recipe" onPress={onPress} style={[INGREDIENT_ROW_STYLES.row, styles.button]}>
         <Illustration name="clipboard" size={36} />
         <View style={styles.texts}>
@@ -28,4 +28,8 @@ export function PasteBanner({ onPress }: { onPress: () => void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { paddingVertical: SPACING.md }, texts: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm },
+  button: { paddingVertical: SPACING.md },
+  texts: { flex: 1 },
+});

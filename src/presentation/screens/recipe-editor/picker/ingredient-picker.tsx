@@ -1,5 +1,5 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { type IngredientSearch, searchIngredientLine, searchIngredientName } from '@/domain/editing/search-ingredients';
 import type { Food } from '@/domain/foods/food';
@@ -44,8 +44,16 @@ export function IngredientPicker({
   const search = currentName === null ? searchIngredientLine(query, unitSystem) : searchIngredientName(query);
   const displayedSearch = useDeferredValue(search);
   const nameError = ingredientNameSchema.safeParse(search.name).error?.issues[0]?.message;
+  const hasValidName = search.name !== '' && nameError === undefined;
   const confirmation = addedIngredient === undefined ? undefined : `Added ${addedIngredient}`;
+  const searchRef = useRef<TextInput>(null);
   useAnnouncement(confirmation);
+
+  // Focus returns to the search after each added ingredient, once the tap or key press that added it has ended.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => searchRef.current?.focus());
+    return () => clearTimeout(timeoutId);
+  }, [addedIngredient]);
 
   function selectFood(food: Food | undefined, { name, line }: IngredientSearch): void {
     setQuery('');
@@ -53,8 +61,8 @@ export function IngredientPicker({
   }
 
   function submitQuery(): void {
-    if (search.name === '') onClose();
-    else if (nameError === undefined) selectFood(search.foods[0], search);
+    if (query.trim() === '') onClose();
+    else if (hasValidName) selectFood(search.foods[0], search);
   }
 
   return (
@@ -65,6 +73,7 @@ export function IngredientPicker({
     >
       <View style={styles.search}>
         <SearchField
+          ref={searchRef}
           label="Search foods"
           placeholder={currentName === null ? 'Try “flour” or “2 tbsp oil”' : 'Search foods'}
           value={query}
@@ -77,7 +86,7 @@ export function IngredientPicker({
         />
       </View>
       <FoodList search={displayedSearch} onSelect={(food) => selectFood(food, displayedSearch)} />
-      {search.name !== '' && nameError === undefined && (
+      {hasValidName && (
         <Footer>
           <FreeTextOption text={query.trim()} onPress={() => selectFood(undefined, search)} />
         </Footer>

@@ -61,13 +61,17 @@ export function UnitSheet({ index, onSelected, onClosed }: UnitSheetProps): Reac
             <SectionLabel text={GROUP_TITLES[kind]} />
             <View role="radiogroup" aria-label={GROUP_TITLES[kind]} style={styles.choices}>
               {choices.map((choice) => (
-                <ChoiceChip
+                <View
                   key={formatSpokenLabel(choice)}
-                  label={formatUnitChoice(choice, unitSystem) || NO_UNIT_LABEL}
-                  accessibilityLabel={formatSpokenLabel(choice)}
-                  isSelected={choice.unit === unit && (unit !== 'count' || choice.size === size)}
-                  onPress={() => void selectChoice(choice)}
-                />
+                  style={[styles.choice, choices.length % 4 !== 0 && styles.wideChoice]}
+                >
+                  <ChoiceChip
+                    label={formatUnitChoice(choice, unitSystem) || NO_UNIT_LABEL}
+                    accessibilityLabel={formatSpokenLabel(choice)}
+                    isSelected={choice.unit === unit && (unit !== 'count' || choice.size === size)}
+                    onPress={() => void selectChoice(choice)}
+                  />
+                </View>
               ))}
             </View>
           </View>
@@ -77,4 +81,9 @@ export function UnitSheet({ index, onSelected, onClosed }: UnitSheetProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm } });
+// A group fills its lines evenly, with four choices in each where it can and otherwise three.
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  choice: { flexGrow: 1, minWidth: '22%' },
+  wideChoice: { minWidth: '31%' },
+});

@@ -93,9 +93,11 @@ function RowSummary({ row, stepNumber, isColoured, options }: RowSummaryProps): 
   if (isEmptyRow(row)) return <AppText colour="textSecondary">{formatRowLabel(row, stepNumber, options)}</AppText>;
 
   if (row.kind === 'ingredient') {
+    const measurement = formatFormMeasurement(row, options);
+    const isUnparsedLine = row.needsReview && measurement === '';
     return (
       <View style={INGREDIENT_ROW_STYLES.summary}>
-        <QuantityChip text={formatFormMeasurement(row, options)} isOnColouredRow={isColoured} />
+        {!isUnparsedLine && <QuantityChip text={measurement} isOnColouredRow={isColoured} />}
         <IngredientTexts name={row.name} note={row.note} hint={null} />
       </View>
     );

@@ -32,7 +32,7 @@ export const EditorRow = memo(function EditorRow(props: EditorRowProps): ReactNo
   const error = useRowError(index);
   const recipeColour = useWatch<RecipeForm, 'rowColourDefault'>({ name: 'rowColourDefault' });
   const colour = row.colour ?? recipeColour;
-  const rowProps = { row, index, error, actions };
+  const rowProps = { row, index, stepNumber, error, actions };
 
   return (
     // A row is expanded when it is added or deleted. Collapsed rows mount and unmount by scrolling, without animation.
@@ -45,13 +45,7 @@ export const EditorRow = memo(function EditorRow(props: EditorRowProps): ReactNo
         {activeRow ? (
           <ExpandedRow {...rowProps} pendingAction={activeRow.pendingAction} onShowPicker={onShowPicker} />
         ) : (
-          <CollapsedRow
-            {...rowProps}
-            stepNumber={stepNumber}
-            isLast={isLast}
-            isColoured={colour !== null}
-            onDragStart={onDragStart}
-          />
+          <CollapsedRow {...rowProps} isLast={isLast} isColoured={colour !== null} onDragStart={onDragStart} />
         )}
       </CardSegment>
     </Animated.View>

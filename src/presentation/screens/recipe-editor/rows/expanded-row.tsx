@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RowForm } from '@/domain/editing/row-form';
+import { AppText } from '@/presentation/components/app-text';
 import { FieldError } from '@/presentation/components/field-error';
 import { IconButton } from '@/presentation/components/icon-button';
 import { SPACING } from '@/presentation/theme/metrics';
@@ -17,12 +18,14 @@ import type { ActiveRow, RowActions } from './use-row-editing';
 interface ExpandedRowProps extends Pick<ActiveRow, 'pendingAction'> {
   row: RowForm;
   index: number;
+  stepNumber: number;
   error: string | undefined;
   actions: RowActions;
   onShowPicker: (picker: OpenPicker) => void;
 }
 
-export function ExpandedRow({ row, index, error, pendingAction, actions, onShowPicker }: ExpandedRowProps): ReactNode {
+export function ExpandedRow(props: ExpandedRowProps): ReactNode {
+  const { row, index, stepNumber, error, pendingAction, actions, onShowPicker } = props;
   const { setValue } = useRecipeForm();
   const viewRef = useRef<View>(null);
   const shouldFocus = pendingAction === 'focus';
@@ -61,6 +64,11 @@ export function ExpandedRow({ row, index, error, pendingAction, actions, onShowP
             style={styles.headingInput}
           />
         )}
+        {row.kind === 'step' && (
+          <AppText variant="label" colour="textSecondary" style={styles.stepLabel}>
+            Step {stepNumber}
+          </AppText>
+        )}
         <View style={styles.buttons}>
           {row.colour !== null && <IconButton icon="ban-outline" label="No colour" onPress={() => setColour(null)} />}
           <IconButton
@@ -93,6 +101,7 @@ const styles = StyleSheet.create({
   stepField: { width: '100%' },
   // A longer step scrolls inside the field, which then keeps the caret visible above the keyboard.
   stepInput: { minHeight: 88, maxHeight: 144 },
+  stepLabel: { flex: 1, paddingLeft: SPACING.xs },
   headingField: { flexGrow: 1, flexBasis: 150 },
   headingInput: { fontFamily: FONTS.bold },
   buttons: { flexDirection: 'row', gap: SPACING.xs },

@@ -13,8 +13,14 @@ import { FormTextField, NUMBER_INPUT_PROPS } from '../form/form-text-field';
 import { formatUnitChoice } from '../picker/format-unit-choice';
 import type { OpenPicker } from './use-ingredient-entry';
 
-const SHORT_QUANTITY_LENGTH = 4;
-const QUANTITY_WIDTHS = { short: 76, long: 128 };
+const FIELD_PADDING = 26;
+const CHARACTER_WIDTH = 10;
+const MIN_CHARACTER_COUNT = 5;
+
+/** A text input has no intrinsic width. This estimate lets a long value widen its field and wrap the line. */
+function estimateFieldWidth(text: string, fontScale: number): number {
+  return FIELD_PADDING + Math.max(text.length, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH * fontScale;
+}
 
 interface IngredientFieldsProps {
   row: IngredientForm;
@@ -27,7 +33,6 @@ export function IngredientFields({ row, index, shouldFocus, onShowPicker }: Ingr
   const styles = useStyles();
   const unitSystem = useFormUnitSystem();
   const { fontScale } = useWindowDimensions();
-  const quantityWidth = QUANTITY_WIDTHS[row.quantityInput.length > SHORT_QUANTITY_LENGTH ? 'long' : 'short'];
 
   function submitQuantity(): void {
     if (resolveAmount(row).ok) onShowPicker({ kind: 'unit', index, isFromQuantity: true });
@@ -44,7 +49,7 @@ export function IngredientFields({ row, index, shouldFocus, onShowPicker }: Ingr
           hidesError
           shouldFocus={shouldFocus}
           onSubmitEditing={submitQuantity}
-          containerStyle={{ width: quantityWidth * fontScale }}
+          containerStyle={[styles.quantity, { width: estimateFieldWidth(row.quantityInput, fontScale) }]}
         />
         <PickerField
           label="Unit"
@@ -66,7 +71,7 @@ export function IngredientFields({ row, index, shouldFocus, onShowPicker }: Ingr
         autoCapitalize="none"
         returnKeyType="done"
         hidesError
-        containerStyle={styles.note}
+        containerStyle={[styles.note, { width: estimateFieldWidth(row.note, fontScale) }]}
       />
     </>
   );
@@ -97,7 +102,8 @@ function PickerField({ label, value, icon, onPress, style }: PickerFieldProps): 
 const useStyles = createThemedStyles((colours) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, width: '100%' },
   name: { flexGrow: 1 },
-  note: { flexGrow: 1, flexBasis: 100 },
+  quantity: { maxWidth: '100%' },
+  note: { flexGrow: 1, maxWidth: '100%' },
   pickerField: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { COLUMN_STYLE } from '@/presentation/components/column-style';
 import { playHaptic } from '@/presentation/haptics';
 import { SPACING } from '@/presentation/theme/metrics';
+import { createThemedStyles } from '@/presentation/theme/theme';
 
 import type { EditorScroll } from '../use-editor-scroll';
 import { EditorRow } from './editor-row';
@@ -26,6 +27,7 @@ interface RowListProps {
 }
 
 export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListProps): ReactNode {
+  const styles = useStyles();
   const { items, activeRow, activeIndex, actions } = rowEditing;
   const { listRef, headerRef, handleOffsetChange, handleViewportChange } = scroll;
   const pendingIndex = activeRow?.pendingAction ? activeIndex : -1;
@@ -71,7 +73,7 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       keyboardShouldPersistTaps="handled"
-      containerStyle={styles.list}
+      containerStyle={styles.container}
       style={styles.list}
       contentContainerStyle={styles.content}
       onDragBegin={() => playHaptic('impact')}
@@ -84,7 +86,8 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colours) => ({
+  container: { flex: 1, borderTopWidth: 1, borderColor: colours.divider },
   list: { flex: 1 },
   content: { ...COLUMN_STYLE, paddingBottom: SPACING.lg },
-});
+}));
