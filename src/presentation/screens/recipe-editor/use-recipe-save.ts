@@ -3,8 +3,10 @@ import { useEffect, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import type { RecipeStoreError } from '@/application/recipes/recipe-store';
 import type { RecipeForm } from '@/domain/editing/recipe-form';
-import type { RecipeContent } from '@/domain/recipes/recipe';
+import type { RecipeContent, RecipeRecord } from '@/domain/recipes/recipe';
+import type { Result } from '@/domain/result';
 import { useRecipeStore } from '@/presentation/app-context';
 import { playHaptic } from '@/presentation/haptics';
 import { useExclusiveAction } from '@/presentation/hooks/use-exclusive-action';
@@ -49,12 +51,17 @@ export function useRecipeSave({ recipeId, onInvalid, onSaved }: RecipeSaveOption
     else navigation.replace('RecipeView', { recipeId: savedRecipeId });
   }, [isFocused, navigation, savedRecipeId]);
 
-  async function storeContent(content: RecipeContent): Promise<void> {
+  function writeContent(content: RecipeContent): Promise<Result<RecipeRecord, RecipeStoreError>> {
     const { newPhotoUri, isStoredPhotoRemoved } = getValues();
     const newPhoto = newPhotoUri === null ? null : ({ kind: 'file', uri: newPhotoUri } as const);
-    const result = await (recipeId === null
-      ? insertRecipe(content, newPhoto)
-      : updateRecipe(recipeId, content, newPhoto ?? (isStoredPhotoRemoved ? null : 'unchanged')));
+    if (recipeId === null) return insertRecipe(content, newPhoto);
+    return updateRecipe(recipeId, content, newPhoto ?? (isStoredPhotoRemoved ? null : 'unchanged'));
+  }
+
+  async function storeContent(content: RecipeContent): Promise<void> {
+    let result = await writeContent(content);
+    const isLimitReached = !result.ok && result.error === 'limit-reached';
+    if (isLimitReached && (await requestUpgrade('recipe-limit'))) result = await writeContent(content);
 
     if (result.ok) {
       playHaptic('success');
@@ -62,8 +69,6 @@ export function useRecipeSave({ recipeId, onInvalid, onSaved }: RecipeSaveOption
       setSavedRecipeId(result.value.recipe.id);
     } else if (result.error !== 'limit-reached') {
       setErrorMessage(STORAGE_ERROR_MESSAGES[result.error]);
-    } else if (await requestUpgrade('recipe-limit')) {
-      await storeContent(content);
     }
   }
 

@@ -6,11 +6,8 @@ import { formatYield } from '@/domain/recipes/format-yield';
 import { AppText } from '@/presentation/components/app-text';
 import { Badge } from '@/presentation/components/badge';
 import { Card } from '@/presentation/components/card';
+import { formatCount } from '@/presentation/components/describe-row-counts';
 import { SPACING } from '@/presentation/theme/metrics';
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function PasteSummary({ recipe }: { recipe: ParsedRecipe }): ReactNode {
   const { title, servings, yieldLabel, rows } = recipe;
@@ -27,7 +24,7 @@ export function PasteSummary({ recipe }: { recipe: ParsedRecipe }): ReactNode {
         {servings !== null && <Badge text={formatYield({ servings, yieldLabel })} />}
         <Badge text={formatRowCount('ingredient')} />
         <Badge text={formatRowCount('step')} />
-        {reviewCount > 0 && <Badge variant="plus" text={`${formatCount(reviewCount, 'line')} to check`} />}
+        {reviewCount > 0 && <Badge variant="plus" text={`${reviewCount} to check`} />}
       </View>
       {reviewCount > 0 && (
         <AppText variant="caption" colour="textSecondary">

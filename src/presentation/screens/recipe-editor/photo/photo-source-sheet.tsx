@@ -1,12 +1,11 @@
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/presentation/components/app-text';
+import { Button } from '@/presentation/components/button';
 import { Card, Divider } from '@/presentation/components/card';
-import { Icon, type IconName } from '@/presentation/components/icon';
+import { IconRowButton } from '@/presentation/components/icon-row';
 import { Sheet, type SheetHandle } from '@/presentation/components/sheet';
 import { SheetScrollView } from '@/presentation/components/sheet-scroll-view';
-import { Touchable } from '@/presentation/components/touchable';
 import { SPACING } from '@/presentation/theme/metrics';
 
 import type { PhotoSelection } from './use-photo-selection';
@@ -29,51 +28,34 @@ export function PhotoSourceSheet({ hasPhoto, selection, onClosed }: PhotoSourceS
     <Sheet ref={sheetRef} title={hasPhoto ? 'Change the photo' : 'Add a photo'} onClosed={onClosed}>
       <SheetScrollView>
         <Card>
-          <SourceOption
+          <IconRowButton
             icon="camera-outline"
-            label="Take a photo"
+            title="Take a photo"
+            isProminent
+            isBusy={false}
             onPress={() => runAfterClosing(() => selection.pickPhoto('camera'))}
           />
           <Divider />
-          <SourceOption
+          <IconRowButton
             icon="images-outline"
-            label="Choose from library"
+            title="Choose from library"
+            isProminent
+            isBusy={false}
             onPress={() => runAfterClosing(() => selection.pickPhoto('library'))}
           />
-          {hasPhoto && <Divider />}
-          {hasPhoto && (
-            <SourceOption
-              icon="trash-outline"
-              label="Remove photo"
-              isDestructive
-              onPress={() => runAfterClosing(selection.removePhoto)}
-            />
-          )}
         </Card>
+        {hasPhoto && (
+          <Button
+            variant="text"
+            icon="trash-outline"
+            label="Remove photo"
+            onPress={() => runAfterClosing(selection.removePhoto)}
+            style={styles.removeButton}
+          />
+        )}
       </SheetScrollView>
     </Sheet>
   );
 }
 
-interface SourceOptionProps {
-  icon: IconName;
-  label: string;
-  isDestructive?: boolean;
-  onPress: () => void;
-}
-
-function SourceOption({ icon, label, isDestructive, onPress }: SourceOptionProps): ReactNode {
-  return (
-    <Touchable label={label} onPress={onPress} style={styles.option}>
-      <Icon name={icon} size={24} colour={isDestructive ? 'danger' : 'accent'} />
-      <AppText variant="bodyBold" colour={isDestructive ? 'danger' : 'text'} style={styles.label}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg },
-  label: { flex: 1 },
-});
+const styles = StyleSheet.create({ removeButton: { marginTop: SPACING.md } });

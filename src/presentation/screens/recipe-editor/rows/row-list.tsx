@@ -15,7 +15,7 @@ import type { RowEditing } from './use-row-editing';
 
 const SCROLL_RETRY_INTERVAL_MS = 80;
 /** Leaves scrolling and the iOS back swipe to their own gesture recognisers. */
-const DRAG_ACTIVATION_DISTANCE = 12;
+const DRAG_ACTIVATION_DISTANCE = 16;
 const DROP_SPRING = { mass: 0.2, stiffness: 300, damping: 16, energyThreshold: 1e-4 };
 
 interface RowListProps {
