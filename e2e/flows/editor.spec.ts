@@ -2,7 +2,7 @@ import { generateRecipes } from '@dev/sample-library';
 import { expect, type Page } from '@playwright/test';
 
 import { VICTORIA_SPONGE } from '../support/sample-recipes';
-import { clickButton, getButton, launchApp, openRecipe, selectOption, test } from '../support/test';
+import { clickButton, dragPointer, getButton, launchApp, openRecipe, selectOption, test } from '../support/test';
 
 /** A JPEG APP1 segment whose only EXIF tag is orientation 6: rotate 90° clockwise. */
 const ROTATION_SEGMENT = Buffer.from('ffe100224578696600004d4d002a00000008000101120003000000010006000000000000', 'hex');
@@ -71,6 +71,16 @@ test('a dragged row keeps its new position and its typed text after saving', asy
   await getButton(page, 'Edit').waitFor();
 
   await expect(getButton(page, /^(8 oz|3 large)/)).toHaveText([/Caster sugar/, /Eggs/, /Butter.*very soft/, /flour/]);
+});
+
+test('a tap on a drag handle after a pan leaves the rows usable', async ({ page }) => {
+  await editRecipe(page, VICTORIA_SPONGE);
+  await dragPointer(page.getByText('Makes', { exact: true }), { x: 0, y: 100 });
+
+  await getButton(page, 'Reorder row 2').click({ delay: 100 });
+  await clickButton(page, '8 oz Caster sugar');
+
+  await expect(getField(page, 'Quantity')).toHaveValue('8');
 });
 
 test('a large photo is stored at 1600 px on its long edge and survives a restart', async ({ page }) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { defineScreenshot } from '../support/define-screenshot';
 import { COLOURED_RECIPE, LONGEST_RECIPE, VICTORIA_SPONGE } from '../support/sample-recipes';
-import { clickButton, getButton, openRecipe, selectOption } from '../support/test';
+import { clickButton, clickListButton, getButton, openRecipe, selectOption } from '../support/test';
 
 const SPONGE_LIBRARY = { recipes: [VICTORIA_SPONGE] };
 
@@ -28,7 +28,7 @@ defineScreenshot('editor-ingredient-row', SPONGE_LIBRARY, async (page) => {
 
 defineScreenshot('editor-step-row', SPONGE_LIBRARY, async (page) => {
   await editRecipe(page, 'Victoria Sponge');
-  await clickButton(page, /^Step 1,/);
+  await clickListButton(page, /^Step 1,/);
 });
 
 defineScreenshot('editor-heading-row', { recipes: [COLOURED_RECIPE] }, async (page) => {

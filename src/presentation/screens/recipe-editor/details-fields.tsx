@@ -22,7 +22,7 @@ import { PhotoNotice } from './photo/photo-notice';
 import type { PhotoSelection } from './photo/use-photo-selection';
 import { RecipeColourField } from './recipe-colour-field';
 
-const PHOTO_WIDTHS = { narrow: 104, wide: 180 };
+const PHOTO_WIDTHS = { narrow: 108, wide: 180 };
 const SERVINGS_WIDTH = 72;
 const YIELD_LABEL_MIN_WIDTH = 92;
 
@@ -57,6 +57,7 @@ export function DetailsFields({ storedPhotoUri, photoSelection, onPaste }: Detai
             name="tagline"
             label="Tagline"
             multiline
+            numberOfLines={3}
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('servings.input')}
@@ -132,6 +133,6 @@ const styles = StyleSheet.create({
   photoLine: { flexDirection: 'row', gap: SPACING.sm },
   titles: { flex: 1, gap: SPACING.sm },
   title: { fontFamily: FONTS.bold },
-  tagline: { minHeight: 62, maxHeight: 144 },
+  tagline: { minHeight: 62 },
   yieldLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

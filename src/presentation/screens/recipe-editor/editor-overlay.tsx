@@ -1,12 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { ScreenHeader } from '@/presentation/components/screen-header';
-import { FADE_DURATION_MS } from '@/presentation/theme/metrics';
 import { useColours } from '@/presentation/theme/theme';
 
-const ENTERING = FadeIn.duration(FADE_DURATION_MS);
+import { FadeInView } from './fade-in-view';
 
 interface EditorOverlayProps extends PropsWithChildren {
   title: string;
@@ -18,13 +16,12 @@ interface EditorOverlayProps extends PropsWithChildren {
 export function EditorOverlay({ children, ...headerProps }: EditorOverlayProps): ReactNode {
   const colours = useColours();
   return (
-    <Animated.View
-      entering={ENTERING}
+    <FadeInView
       onAccessibilityEscape={headerProps.onClose}
       style={[StyleSheet.absoluteFill, { backgroundColor: colours.background }]}
     >
       <ScreenHeader {...headerProps} />
       {children}
-    </Animated.View>
+    </FadeInView>
   );
 }

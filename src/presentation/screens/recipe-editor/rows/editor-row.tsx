@@ -1,20 +1,20 @@
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut } from 'react-native-reanimated';
 
 import type { RecipeForm } from '@/domain/editing/recipe-form';
 import { CardSegment } from '@/presentation/components/card-segment';
 import { FADE_DURATION_MS, RADII, SHADOWS } from '@/presentation/theme/metrics';
 
+import { FadeInView } from '../fade-in-view';
 import { useRowError, useRowForm } from '../form/form-hooks';
 import { CollapsedRow } from './collapsed-row';
 import { ExpandedRow } from './expanded-row';
 import type { OpenPicker } from './use-ingredient-entry';
 import type { ActiveRow, RowActions, RowListItem } from './use-row-editing';
 
-// Reanimated skips both under Reduce Motion.
-const ENTERING = FadeIn.duration(FADE_DURATION_MS);
+// Reanimated skips it under Reduce Motion.
 const EXITING = FadeOut.duration(FADE_DURATION_MS);
 
 interface EditorRowProps extends Omit<RowListItem, 'key'> {
@@ -36,14 +36,12 @@ export const EditorRow = memo(function EditorRow(props: EditorRowProps): ReactNo
 
   return (
     // A row is expanded when it is added or deleted. Collapsed rows mount and unmount by scrolling, without animation.
-    <Animated.View
-      entering={activeRow ? ENTERING : undefined}
-      exiting={activeRow ? EXITING : undefined}
-      style={isDragging && styles.dragging}
-    >
+    <Animated.View exiting={activeRow ? EXITING : undefined} style={isDragging && styles.dragging}>
       <CardSegment isFirst={index === 0 || isDragging} isLast={isLast || isDragging} colour={colour}>
         {activeRow ? (
-          <ExpandedRow {...rowProps} pendingAction={activeRow.pendingAction} onShowPicker={onShowPicker} />
+          <FadeInView>
+            <ExpandedRow {...rowProps} pendingAction={activeRow.pendingAction} onShowPicker={onShowPicker} />
+          </FadeInView>
         ) : (
           <CollapsedRow {...rowProps} isLast={isLast} isColoured={colour !== null} onDragStart={onDragStart} />
         )}

@@ -15,6 +15,9 @@ import { IngredientFields } from './ingredient-fields';
 import type { OpenPicker } from './use-ingredient-entry';
 import type { ActiveRow, RowActions } from './use-row-editing';
 
+/** A longer step scrolls inside its field, which then keeps the caret visible above the keyboard. */
+const MAX_STEP_LINE_COUNT = 5;
+
 interface ExpandedRowProps extends Pick<ActiveRow, 'pendingAction'> {
   row: RowForm;
   index: number;
@@ -47,6 +50,7 @@ export function ExpandedRow(props: ExpandedRowProps): ReactNode {
             label="Step"
             placeholder="What happens in this step?"
             multiline
+            numberOfLines={MAX_STEP_LINE_COUNT}
             hidesError
             shouldFocus={shouldFocus}
             containerStyle={styles.stepField}
@@ -99,8 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   stepField: { width: '100%' },
-  // A longer step scrolls inside the field, which then keeps the caret visible above the keyboard.
-  stepInput: { minHeight: 88, maxHeight: 144 },
+  stepInput: { minHeight: 88 },
   stepLabel: { flex: 1, paddingLeft: SPACING.xs },
   headingField: { flexGrow: 1, flexBasis: 150 },
   headingInput: { fontFamily: FONTS.bold },

@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { COLUMN_STYLE } from '@/presentation/components/column-style';
 import { playHaptic } from '@/presentation/haptics';
@@ -30,6 +31,7 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
   const styles = useStyles();
   const { items, activeRow, activeIndex, actions } = rowEditing;
   const { listRef, headerRef, handleOffsetChange, handleViewportChange } = scroll;
+  const touchTranslationRef = useRef<SharedValue<number>>(null);
   const pendingIndex = activeRow?.pendingAction ? activeIndex : -1;
 
   // Rows vary in height, so the list reaches a distant row one rendered batch at a time. A mounted row clears its
@@ -42,6 +44,12 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
     );
     return () => clearInterval(intervalId);
   }, [listRef, pendingIndex]);
+
+  function handleDragBegin(): void {
+    // The list keeps the translation of an earlier pan, which would displace this row and stop a tap from dropping it.
+    touchTranslationRef.current?.set(0);
+    playHaptic('impact');
+  }
 
   return (
     <DraggableFlatList
@@ -76,7 +84,10 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
       containerStyle={styles.container}
       style={styles.list}
       contentContainerStyle={styles.content}
-      onDragBegin={() => playHaptic('impact')}
+      onAnimValInit={({ touchTranslate }) => {
+        touchTranslationRef.current = touchTranslate;
+      }}
+      onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => playHaptic('selection')}
       onDragEnd={({ from, to }) => actions.moveRow(from, to)}
       onScrollOffsetChange={handleOffsetChange}
