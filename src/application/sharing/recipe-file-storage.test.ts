@@ -1,31 +1,21 @@
 // Checks the two directions of one contract: a file that parses can be stored, and a stored recipe parses as a file.
 
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { buildRecord, buildStep } from '@dev/recipe-builders';
-import { createMemoryPhotoStorage } from '@dev/stand-ins/memory-photo-storage';
-import { createMemoryStorage } from '@dev/stand-ins/memory-storage';
+import { launchRecipeStore } from '@dev/testing/launch-recipe-store';
+import { createTestDependencies } from '@dev/testing/test-dependencies';
 import fc from 'fast-check';
 
 import { MAX_ROW_COUNT } from '@/domain/recipes/limits';
 import { parseRecipeFile, serialiseRecipeFile } from '@/domain/sharing/recipe-file';
 import { MAX_RECORD_BYTES, measureRecordBytes } from '@/domain/sharing/record-size';
 
-import { createRecipeStore } from '../recipes/recipe-store';
-import { createWriteQueue } from '../storage/write-queue';
-
 const FIXTURE_TEXT = readFileSync(require.resolve('@/domain/sharing/fixtures/version-1.pottle'), 'utf8');
 const FUZZ_OPTIONS = { seed: 1, numRuns: 500 };
 
-function insertRecipe(content, photoBase64) {
-  const store = createRecipeStore({
-    storage: createMemoryStorage(),
-    photoStorage: createMemoryPhotoStorage(),
-    createId: randomUUID,
-    enqueueWrite: createWriteQueue(),
-    hasPlus: () => false,
-  });
+async function insertRecipe(content, photoBase64) {
+  const store = await launchRecipeStore(createTestDependencies({ recipes: [] }));
   return store.getState().insertRecipe(content, photoBase64 === null ? null : { kind: 'base64', base64: photoBase64 });
 }
 
