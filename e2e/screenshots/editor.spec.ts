@@ -60,7 +60,7 @@ defineScreenshot('editor-row-errors', SPONGE_LIBRARY, async (page) => {
 
 defineScreenshot('editor-dragging', SPONGE_LIBRARY, async (page) => {
   await editRecipe(page, 'Victoria Sponge');
-  await getButton(page, 'Reorder row 6').scrollIntoViewIfNeeded();
+  await getButton(page, 'Reorder row 5').evaluate((handle) => handle.scrollIntoView({ block: 'center' }));
   const box = (await getButton(page, 'Reorder row 5').boundingBox())!;
   await getButton(page, 'Reorder row 5').hover();
   await page.mouse.down();

@@ -30,7 +30,7 @@ export const ingredientFormSchema = z.object({
   initial: z.object({ amount: amountSchema, quantityInput: z.string() }),
 });
 
-export type TextRowForm = z.infer<typeof textRowFormSchema>;
+type TextRowForm = z.infer<typeof textRowFormSchema>;
 export type IngredientForm = z.infer<typeof ingredientFormSchema>;
 export type RowForm = TextRowForm | IngredientForm;
 

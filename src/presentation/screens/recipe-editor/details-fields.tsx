@@ -23,6 +23,8 @@ import type { PhotoSelection } from './photo/use-photo-selection';
 import { RecipeColourField } from './recipe-colour-field';
 
 const PHOTO_WIDTHS = { narrow: 108, wide: 180 };
+/** Below this window width, at the default text size, the photo goes above the title. */
+const MIN_SIDE_BY_SIDE_WIDTH = 340;
 const SERVINGS_WIDTH = 72;
 const YIELD_LABEL_MIN_WIDTH = 92;
 
@@ -37,13 +39,20 @@ interface DetailsFieldsProps {
 export function DetailsFields({ storedPhotoUri, photoSelection, onPaste }: DetailsFieldsProps): ReactNode {
   const { setFocus } = useRecipeForm();
   const photoWidth = PHOTO_WIDTHS[useIsWide() ? 'wide' : 'narrow'];
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
 
   return (
     <View style={styles.details}>
       {onPaste && <PasteBanner onPress={onPaste} />}
-      <View style={styles.photoLine}>
-        <PhotoField storedPhotoUri={storedPhotoUri} selection={photoSelection} width={photoWidth} />
-        <View style={styles.titles}>
+      {photoSelection.error !== null && <PhotoNotice error={photoSelection.error} />}
+      <View style={[styles.group, !isStacked && styles.sideBySide]}>
+        <PhotoField
+          storedPhotoUri={storedPhotoUri}
+          selection={photoSelection}
+          style={isStacked ? styles.stackedPhoto : { width: photoWidth }}
+        />
+        <View style={[styles.group, !isStacked && styles.titles]}>
           <FormTextField
             name="title"
             label="Title"
@@ -65,8 +74,7 @@ export function DetailsFields({ storedPhotoUri, photoSelection, onPaste }: Detai
           />
         </View>
       </View>
-      {photoSelection.error !== null && <PhotoNotice error={photoSelection.error} />}
-      <YieldFields labelWidth={photoWidth} />
+      <YieldFields labelWidth={isStacked ? 0 : photoWidth} />
       <UnitSystemField />
       <RecipeColourField />
     </View>
@@ -130,8 +138,10 @@ function UnitSystemField(): ReactNode {
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.sm, paddingTop: SPACING.md },
-  photoLine: { flexDirection: 'row', gap: SPACING.sm },
-  titles: { flex: 1, gap: SPACING.sm },
+  group: { gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+  stackedPhoto: { height: 104 },
+  titles: { flex: 1 },
   title: { fontFamily: FONTS.bold },
   tagline: { minHeight: 62 },
   yieldLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },

@@ -54,20 +54,22 @@ function DraftCard({ draft }: { draft: Draft }): ReactNode {
           </AppText>
         </View>
       </View>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label="Discard"
-          accessibilityLabel="Discard draft"
-          isCompact
-          onPress={() => setIsConfirming(true)}
-        />
-        <Button
-          label="Continue editing"
-          isCompact
-          onPress={() => navigation.navigate('RecipeEditor', { recipeId, shouldRestoreDraft: true })}
-        />
-      </ButtonRow>
+      <View style={styles.buttons}>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label="Discard"
+            accessibilityLabel="Discard draft"
+            isCompact
+            onPress={() => setIsConfirming(true)}
+          />
+          <Button
+            label="Continue editing"
+            isCompact
+            onPress={() => navigation.navigate('RecipeEditor', { recipeId, shouldRestoreDraft: true })}
+          />
+        </ButtonRow>
+      </View>
       {isConfirming && (
         <ConfirmDialog
           title="Discard this draft?"
@@ -83,7 +85,23 @@ function DraftCard({ draft }: { draft: Draft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, marginTop: SPACING.md, padding: SPACING.lg },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.md,
+    padding: SPACING.lg,
+  },
+  // Beside the buttons, the summary takes nearly all the spare width.
+  summary: {
+    flexGrow: 100,
+    flexShrink: 1,
+    flexBasis: 300,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   texts: { flex: 1 },
 });

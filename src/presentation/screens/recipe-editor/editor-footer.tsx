@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { RowForm } from '@/domain/editing/row-form';
 import { Button } from '@/presentation/components/button';
-import { ButtonRow } from '@/presentation/components/button-row';
 import { Footer } from '@/presentation/components/footer';
 import { FractionKeys } from '@/presentation/components/fraction-keys';
 import { SPACING } from '@/presentation/theme/metrics';
@@ -20,12 +19,19 @@ interface EditorFooterProps {
   onAddRow: (kind: RowForm['kind']) => void;
 }
 
-/** The bar above the keyboard. */
+/** The bar above the keyboard. With large text it scrolls, because wrapping would leave no room for the rows. */
 export function EditorFooter({ quantityRowIndex, onAddRow }: EditorFooterProps): ReactNode {
   return (
     <Footer>
       {quantityRowIndex !== null && <QuantityKeys index={quantityRowIndex} />}
-      <ButtonRow>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        style={styles.addBar}
+        contentContainerStyle={styles.buttons}
+      >
         {ROW_KINDS.map((kind) => (
           <Button
             key={kind}
@@ -38,7 +44,7 @@ export function EditorFooter({ quantityRowIndex, onAddRow }: EditorFooterProps):
             style={styles.button}
           />
         ))}
-      </ButtonRow>
+      </ScrollView>
     </Footer>
   );
 }
@@ -56,4 +62,8 @@ function QuantityKeys({ index }: { index: number }): ReactNode {
   return <FractionKeys value={value} onChange={changeQuantity} />;
 }
 
-const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  addBar: { marginHorizontal: -SPACING.lg },
+  buttons: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+});

@@ -6,6 +6,10 @@ import { Button } from '@/presentation/components/button';
 import { COLUMN_STYLE } from '@/presentation/components/column-style';
 import { RADII, SPACING } from '@/presentation/theme/metrics';
 
+const BUTTON_MIN_WIDTH = 72;
+/** Leaves the width of a small phone to Cancel and Save, which scale in full. */
+const MAX_TITLE_SCALE = 1.3;
+
 interface EditorHeaderProps {
   title: string;
   isSaving: boolean;
@@ -18,7 +22,14 @@ export function EditorHeader({ title, isSaving, isSaveDisabled, onCancel, onSave
   return (
     <View style={styles.header}>
       <Button variant="text" label="Cancel" isCompact isDisabled={isSaving} onPress={onCancel} style={styles.cancel} />
-      <AppText variant="heading" role="heading" isCentred numberOfLines={2} style={styles.title}>
+      <AppText
+        variant="heading"
+        role="heading"
+        isCentred
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <Button
@@ -32,8 +43,6 @@ export function EditorHeader({ title, isSaving, isSaveDisabled, onCancel, onSave
     </View>
   );
 }
-
-const BUTTON_MIN_WIDTH = 72;
 
 const styles = StyleSheet.create({
   header: { ...COLUMN_STYLE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },

@@ -49,8 +49,7 @@ export function RecipeEditor({ storedRecipe, restoredDraft }: RecipeEditorProps)
   });
   const { isSaving, isSaved, errorMessage, saveRecipe } = useRecipeSave({
     recipeId,
-    onInvalid: (rowIndex) =>
-      rowIndex === null ? scroll.scrollToTop() : rowEditing.actions.expandRow(rowIndex, 'scroll'),
+    onInvalidRow: (rowIndex) => rowEditing.actions.expandRow(rowIndex, 'scroll'),
     onSaved: closeDraft,
   });
   const [isPasteOpen, setIsPasteOpen] = useState(false);

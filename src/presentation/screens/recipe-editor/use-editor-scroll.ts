@@ -8,6 +8,8 @@ import { SPACING } from '@/presentation/theme/metrics';
 import { computeRevealOffset, type VerticalSpan } from './compute-reveal-offset';
 import type { RowListItem } from './rows/use-row-editing';
 
+const ERROR_MESSAGE_HEIGHT = 32;
+
 export interface EditorScroll {
   listRef: RefObject<FlatList<RowListItem> | null>;
   /** The list header, whose top edge is scroll offset 0. */
@@ -16,7 +18,6 @@ export interface EditorScroll {
   handleViewportChange: (height: number) => void;
   revealInput: (input: TextInput | null) => void;
   revealRow: (row: View | null) => void;
-  scrollToTop: () => void;
 }
 
 function measureSpan(view: View | TextInput): Promise<VerticalSpan> {
@@ -46,7 +47,7 @@ export function useEditorScroll(): EditorScroll {
     const spans: VerticalSpan[] = [];
     const isInputInRow = row && input && input.top >= row.top && input.bottom <= row.bottom;
     if (row && (isRowRequested || isInputInRow)) spans.push(row);
-    if (input) spans.push(input);
+    if (input) spans.push({ top: input.top, bottom: input.bottom + ERROR_MESSAGE_HEIGHT });
     const contentSpans = spans.map(({ top, bottom }) => ({
       top: top - header.top - SPACING.md,
       bottom: bottom - header.top + SPACING.md,
@@ -78,6 +79,5 @@ export function useEditorScroll(): EditorScroll {
       rowRef.current = row;
       scheduleScroll(true);
     },
-    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: isAnimated }),
   };
 }

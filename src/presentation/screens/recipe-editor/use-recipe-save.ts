@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { type FieldErrors, get } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { RecipeStoreError } from '@/application/recipes/recipe-store';
@@ -15,12 +15,13 @@ import { STORAGE_ERROR_MESSAGES } from '@/presentation/messages/storage-errors';
 import { useAppNavigation } from '@/presentation/navigation/routes';
 
 import { useRecipeForm } from './form/form-hooks';
+import { DETAIL_FIELD_NAMES } from './form/form-text-field';
 
 interface RecipeSaveOptions {
   /** Null inserts a new recipe. */
   recipeId: string | null;
-  /** Receives the index of the first invalid row, or null when the first error is above the rows. */
-  onInvalid: (rowIndex: number | null) => void;
+  /** Called when the first error is in a row. */
+  onInvalidRow: (rowIndex: number) => void;
   onSaved: () => void;
 }
 
@@ -32,8 +33,8 @@ interface RecipeSave {
 }
 
 /** Validates and stores the form, then leaves the editor for Recipe View. */
-export function useRecipeSave({ recipeId, onInvalid, onSaved }: RecipeSaveOptions): RecipeSave {
-  const { getValues, handleSubmit } = useRecipeForm();
+export function useRecipeSave({ recipeId, onInvalidRow, onSaved }: RecipeSaveOptions): RecipeSave {
+  const { getValues, handleSubmit, setFocus } = useRecipeForm();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const insertRecipe = useRecipeStore((state) => state.insertRecipe);
@@ -72,10 +73,11 @@ export function useRecipeSave({ recipeId, onInvalid, onSaved }: RecipeSaveOption
     }
   }
 
-  function reportErrors({ rows: rowErrors, ...detailErrors }: FieldErrors<RecipeForm>): void {
+  function reportErrors(errors: FieldErrors<RecipeForm>): void {
     playHaptic('warning');
-    const rowIndex = getValues('rows').findIndex((_, index) => rowErrors?.[index] !== undefined);
-    onInvalid(Object.keys(detailErrors).length > 0 ? null : rowIndex);
+    const fieldName = DETAIL_FIELD_NAMES.find((name) => get(errors, name) !== undefined);
+    if (fieldName === undefined) onInvalidRow(getValues('rows').findIndex((_, index) => errors.rows?.[index]));
+    else setFocus(fieldName);
   }
 
   function saveRecipe(): void {

@@ -6,8 +6,10 @@ import type { RecipeForm } from '@/domain/editing/recipe-form';
 import { TextField, type TextFieldProps } from '@/presentation/components/text-field';
 import { FONTS } from '@/presentation/theme/typography';
 
-export type TextFieldName =
-  'title' | 'tagline' | 'servings.input' | 'yieldLabel' | `rows.${number}.${'text' | 'quantityInput' | 'note'}`;
+/** The text fields above the rows, in display order. */
+export const DETAIL_FIELD_NAMES = ['title', 'tagline', 'servings.input', 'yieldLabel'] as const;
+
+export type TextFieldName = (typeof DETAIL_FIELD_NAMES)[number] | `rows.${number}.${'text' | 'quantityInput' | 'note'}`;
 
 /** Shows digits first, on a keyboard that also has the slash, hyphen and letters of "1/2", "2-3" and "to taste". */
 export const NUMBER_INPUT_PROPS = {

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/presentation/components/app-text';
 import { Icon } from '@/presentation/components/icon';
@@ -16,10 +16,10 @@ import type { PhotoSelection } from './use-photo-selection';
 interface PhotoFieldProps {
   storedPhotoUri: string | null;
   selection: PhotoSelection;
-  width: number;
+  style: StyleProp<ViewStyle>;
 }
 
-export function PhotoField({ storedPhotoUri, selection, width }: PhotoFieldProps): ReactNode {
+export function PhotoField({ storedPhotoUri, selection, style }: PhotoFieldProps): ReactNode {
   const styles = useStyles();
   const colours = useColours();
   const { control } = useRecipeForm();
@@ -41,7 +41,7 @@ export function PhotoField({ storedPhotoUri, selection, width }: PhotoFieldProps
         aria-busy={isProcessing}
         disabled={isProcessing}
         onPress={openSheet}
-        style={[styles.tile, { width }]}
+        style={[styles.tile, style]}
       >
         {isProcessing && <ActivityIndicator size="large" color={colours.accent} aria-label="Preparing photo" />}
         {!isProcessing && hasPhoto && (

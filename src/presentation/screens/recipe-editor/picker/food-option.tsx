@@ -8,7 +8,6 @@ import { CardSegment, type SegmentPosition } from '@/presentation/components/car
 import { FoodImage } from '@/presentation/components/food-image';
 import { Icon } from '@/presentation/components/icon';
 import { INGREDIENT_ROW_STYLES } from '@/presentation/components/ingredient-row-styles';
-import { QuantityChip } from '@/presentation/components/quantity-chip';
 import { Touchable } from '@/presentation/components/touchable';
 
 interface FoodOptionProps extends SegmentPosition {
@@ -42,13 +41,15 @@ export function FoodOption({ food, query, measurement, isFirst, isLast, onSelect
       >
         <FoodImage food={food} isOnCard />
         <View style={styles.texts}>
-          <AppText>{highlightMatches(food.name, query)}</AppText>
+          <AppText>
+            {measurement !== '' && <AppText variant="bodyBold">{measurement} </AppText>}
+            {highlightMatches(food.name, query)}
+          </AppText>
           <AppText variant="caption" colour="textSecondary">
             {food.category}
           </AppText>
         </View>
-        {measurement !== '' && <QuantityChip text={measurement} isOnColouredRow={false} />}
-        {measurement === '' && hasDensity && <Icon name="scale-outline" size={18} colour="textSecondary" />}
+        {hasDensity && <Icon name="scale-outline" size={18} colour="textSecondary" />}
       </Touchable>
     </CardSegment>
   );

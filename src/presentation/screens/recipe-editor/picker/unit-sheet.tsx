@@ -14,6 +14,8 @@ import { useFormUnitSystem, USER_CHANGE, useRecipeForm } from '../form/form-hook
 import { formatUnitChoice } from './format-unit-choice';
 
 const NO_UNIT_LABEL = 'No unit';
+/** Groups of these sizes fill two lines more evenly in three columns than in four. */
+const THREE_COLUMN_GROUP_SIZES = [5, 6];
 
 const GROUP_TITLES: Record<UnitChoiceGroup['kind'], string> = {
   ...UNIT_SYSTEM_LABELS,
@@ -63,7 +65,7 @@ export function UnitSheet({ index, onSelected, onClosed }: UnitSheetProps): Reac
               {choices.map((choice) => (
                 <View
                   key={formatSpokenLabel(choice)}
-                  style={[styles.choice, choices.length % 4 !== 0 && styles.wideChoice]}
+                  style={[styles.choice, THREE_COLUMN_GROUP_SIZES.includes(choices.length) && styles.wideChoice]}
                 >
                   <ChoiceChip
                     label={formatUnitChoice(choice, unitSystem) || NO_UNIT_LABEL}
@@ -81,7 +83,6 @@ export function UnitSheet({ index, onSelected, onClosed }: UnitSheetProps): Reac
   );
 }
 
-// A group fills its lines evenly, with four choices in each where it can and otherwise three.
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   choice: { flexGrow: 1, minWidth: '22%' },

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import type { RecipeForm } from '@/domain/editing/recipe-form';
 import { CardSegment } from '@/presentation/components/card-segment';
 import { FADE_DURATION_MS, RADII, SHADOWS } from '@/presentation/theme/metrics';
+import { createThemedStyles } from '@/presentation/theme/theme';
 
 import { FadeInView } from '../fade-in-view';
 import { useRowError, useRowForm } from '../form/form-hooks';
@@ -28,6 +28,7 @@ interface EditorRowProps extends Omit<RowListItem, 'key'> {
 
 export const EditorRow = memo(function EditorRow(props: EditorRowProps): ReactNode {
   const { index, stepNumber, isLast, activeRow, isDragging, actions, onDragStart, onShowPicker } = props;
+  const styles = useStyles();
   const row = useRowForm(index);
   const error = useRowError(index);
   const recipeColour = useWatch<RecipeForm, 'rowColourDefault'>({ name: 'rowColourDefault' });
@@ -50,6 +51,10 @@ export const EditorRow = memo(function EditorRow(props: EditorRowProps): ReactNo
   );
 });
 
-const styles = StyleSheet.create({
-  dragging: { borderRadius: RADII.card, boxShadow: SHADOWS.floating, transform: [{ scale: 1.02 }] },
-});
+const useStyles = createThemedStyles((colours) => ({
+  dragging: {
+    borderRadius: RADII.card,
+    boxShadow: `0 0 0 1.5px ${colours.accent}, ${SHADOWS.floating}`,
+    transform: [{ scale: 1.02 }],
+  },
+}));

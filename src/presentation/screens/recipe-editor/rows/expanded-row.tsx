@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RowForm } from '@/domain/editing/row-form';
 import { AppText } from '@/presentation/components/app-text';
 import { FieldError } from '@/presentation/components/field-error';
 import { IconButton } from '@/presentation/components/icon-button';
+import type { TextFieldProps } from '@/presentation/components/text-field';
 import { SPACING } from '@/presentation/theme/metrics';
 import { FONTS } from '@/presentation/theme/typography';
 
@@ -17,6 +18,7 @@ import type { ActiveRow, RowActions } from './use-row-editing';
 
 /** A longer step scrolls inside its field, which then keeps the caret visible above the keyboard. */
 const MAX_STEP_LINE_COUNT = 5;
+const HEADING_MIN_WIDTH = 150;
 
 interface ExpandedRowProps extends Pick<ActiveRow, 'pendingAction'> {
   row: RowForm;
@@ -27,9 +29,29 @@ interface ExpandedRowProps extends Pick<ActiveRow, 'pendingAction'> {
   onShowPicker: (picker: OpenPicker) => void;
 }
 
+function getTextFieldProps(kind: 'step' | 'heading', fontScale: number): TextFieldProps {
+  if (kind === 'step') {
+    return {
+      label: 'Step',
+      placeholder: 'What happens in this step?',
+      multiline: true,
+      numberOfLines: MAX_STEP_LINE_COUNT,
+      containerStyle: styles.stepField,
+      style: styles.stepInput,
+    };
+  }
+  return {
+    label: 'Heading',
+    returnKeyType: 'done',
+    containerStyle: [styles.headingField, { flexBasis: HEADING_MIN_WIDTH * fontScale }],
+    style: styles.headingInput,
+  };
+}
+
 export function ExpandedRow(props: ExpandedRowProps): ReactNode {
   const { row, index, stepNumber, error, pendingAction, actions, onShowPicker } = props;
   const { setValue } = useRecipeForm();
+  const { fontScale } = useWindowDimensions();
   const viewRef = useRef<View>(null);
   const shouldFocus = pendingAction === 'focus';
   const setColour = (colour: RowForm['colour']): void => setValue(`rows.${index}.colour`, colour, USER_CHANGE);
@@ -44,28 +66,12 @@ export function ExpandedRow(props: ExpandedRowProps): ReactNode {
         {row.kind === 'ingredient' && (
           <IngredientFields row={row} index={index} shouldFocus={shouldFocus} onShowPicker={onShowPicker} />
         )}
-        {row.kind === 'step' && (
+        {row.kind !== 'ingredient' && (
           <FormTextField
+            {...getTextFieldProps(row.kind, fontScale)}
             name={`rows.${index}.text`}
-            label="Step"
-            placeholder="What happens in this step?"
-            multiline
-            numberOfLines={MAX_STEP_LINE_COUNT}
             hidesError
             shouldFocus={shouldFocus}
-            containerStyle={styles.stepField}
-            style={styles.stepInput}
-          />
-        )}
-        {row.kind === 'heading' && (
-          <FormTextField
-            name={`rows.${index}.text`}
-            label="Heading"
-            returnKeyType="done"
-            hidesError
-            shouldFocus={shouldFocus}
-            containerStyle={styles.headingField}
-            style={styles.headingInput}
           />
         )}
         {row.kind === 'step' && (
@@ -105,7 +111,7 @@ const styles = StyleSheet.create({
   stepField: { width: '100%' },
   stepInput: { minHeight: 88 },
   stepLabel: { flex: 1, paddingLeft: SPACING.xs },
-  headingField: { flexGrow: 1, flexBasis: 150 },
+  headingField: { flexGrow: 1, maxWidth: '100%' },
   headingInput: { fontFamily: FONTS.bold },
   buttons: { flexDirection: 'row', gap: SPACING.xs },
   error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },

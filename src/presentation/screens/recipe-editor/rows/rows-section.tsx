@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/presentation/components/app-text';
 import { Badge } from '@/presentation/components/badge';
@@ -21,7 +21,13 @@ export function RowsLabel(): ReactNode {
   return (
     <SectionLabel
       text="Ingredients and method"
-      trailing={reviewCount > 0 && <Badge variant="plus" text={`${reviewCount} to check`} />}
+      trailing={
+        reviewCount > 0 && (
+          <View>
+            <Badge variant="plus" text={`${reviewCount} to check`} />
+          </View>
+        )
+      }
     />
   );
 }
