@@ -57,7 +57,7 @@ export interface LibrarySeed {
   entries?: Record<string, string>;
 }
 
-/** Returns the storage entries that hold `seed`, in the format of docs/formats.md. */
+/** Returns the storage entries that hold `seed`, in the format of docs/storage.md. */
 export function createLibraryEntries(seed: LibrarySeed): Record<string, string> {
   const entries: Record<string, string> = {};
   if (seed.recipes) entries['examples-seeded'] = 'true';
