@@ -13,7 +13,7 @@ export const SIZE_LABELS: Record<Size, string> = {
   xlarge: 'extra large',
 };
 
-export type Dimension = 'mass' | 'volume' | 'count' | 'pinch';
+type Dimension = 'mass' | 'volume' | 'count' | 'pinch';
 
 export interface Unit {
   /** Follows a value of 1 or less. Empty for a plain count. */

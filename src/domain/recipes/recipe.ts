@@ -22,7 +22,7 @@ export const recipeDetailsSchema = z.object({
   rowColourDefault: z.enum(ROW_COLOURS).nullable(),
 });
 
-export const recipeSchema = recipeDetailsSchema.extend({
+const recipeSchema = recipeDetailsSchema.extend({
   id: z.string().min(1),
   /** Relative to the document directory, whose absolute path changes across iOS updates. */
   photoUri: z.string().nullable(),

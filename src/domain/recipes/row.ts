@@ -35,6 +35,5 @@ export type IngredientContent = z.infer<typeof ingredientContentSchema>;
 export type RowContent = z.infer<typeof headingContentSchema> | z.infer<typeof stepContentSchema> | IngredientContent;
 
 export type Row = z.infer<typeof rowSchema>;
-export type HeadingRow = Extract<Row, { kind: 'heading' }>;
 export type StepRow = Extract<Row, { kind: 'step' }>;
 export type IngredientRow = Extract<Row, { kind: 'ingredient' }>;
