@@ -8,7 +8,7 @@ import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
 export interface IconRowProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   description?: string;
   /** An emphasised line under the description. */
@@ -22,7 +22,7 @@ export interface IconRowProps {
 export function IconRow(props: IconRowProps): ReactNode {
   return (
     <View accessible>
-      <RowContent {...props} />
+      <IconRowContent {...props} />
     </View>
   );
 }
@@ -43,18 +43,20 @@ export function IconRowButton({ onPress, isBusy, trailing, ...rowProps }: IconRo
       disabled={isBusy}
       onPress={onPress}
     >
-      <RowContent {...rowProps} trailing={isBusy ? <ActivityIndicator color={colours.accent} /> : trailing} />
+      <IconRowContent {...rowProps} trailing={isBusy ? <ActivityIndicator color={colours.accent} /> : trailing} />
     </Touchable>
   );
 }
 
-function RowContent({ icon, title, description, detail, isProminent, trailing }: IconRowProps): ReactNode {
+export function IconRowContent({ icon, title, description, detail, isProminent, trailing }: IconRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <View style={isProminent && styles.iconCircle}>
-        <Icon name={icon} colour="accent" />
-      </View>
+      {icon && (
+        <View style={isProminent && styles.iconCircle}>
+          <Icon name={icon} colour="accent" />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant={isProminent ? 'bodyBold' : 'body'}>{title}</AppText>
         {description !== undefined && (

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 import { AppText } from './app-text';
+
+const MIN_WIDTH = 100;
 
 interface IngredientTextsProps {
   name: string;
@@ -13,8 +15,9 @@ interface IngredientTextsProps {
 
 /** The texts beside a `QuantityChip`. In a wrapping row they move under a chip that leaves too little width. */
 export function IngredientTexts({ name, note, hint, isStruckThrough }: IngredientTextsProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.texts}>
+    <View style={[styles.texts, { flexBasis: MIN_WIDTH * fontScale }]}>
       <AppText
         colour={isStruckThrough ? 'textSecondary' : 'text'}
         style={[styles.name, isStruckThrough && styles.struckThrough]}
@@ -36,7 +39,7 @@ export function IngredientTexts({ name, note, hint, isStruckThrough }: Ingredien
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   name: { width: '100%' },
   detail: { maxWidth: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { FADE_DURATION_MS, RADII, SPACING } from '../theme/metrics';
+import { FADE_DURATION_MS, RADII } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './app-text';
+import type { IconName } from './icon';
+import { IconRowContent } from './icon-row';
 import { Touchable } from './touchable';
 
 const THUMB_SIZE = 24;
@@ -14,13 +15,13 @@ const TRACK_PADDING = 3;
 interface SwitchRowProps {
   label: string;
   description?: string;
-  leading?: ReactNode;
+  icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** A card row that toggles when any part of it is pressed. */
-export function SwitchRow({ label, description, leading, value, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, description, icon, value, onChange }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: FADE_DURATION_MS }) }],
@@ -33,33 +34,22 @@ export function SwitchRow({ label, description, leading, value, onChange }: Swit
       accessibilityHint={description}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={styles.row}
     >
-      {leading}
-      <View style={styles.texts}>
-        <AppText>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" colour="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
+      <IconRowContent
+        icon={icon}
+        title={label}
+        description={description}
+        trailing={
+          <View style={[styles.track, value && styles.trackOn]}>
+            <Animated.View style={[styles.thumb, thumbStyle]} />
+          </View>
+        }
+      />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: { flex: 1 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,

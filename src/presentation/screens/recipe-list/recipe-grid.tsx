@@ -7,6 +7,7 @@ import { filterRecipes } from '@/domain/recipes/filter-recipes';
 import type { Recipe, RecipeRecord } from '@/domain/recipes/recipe';
 import { useRecipeStore } from '@/presentation/app-context';
 import { EmptyState } from '@/presentation/components/empty-state';
+import { FLASH_LIST_DEFAULTS } from '@/presentation/components/flash-list-defaults';
 import { useAppNavigation } from '@/presentation/navigation/routes';
 import { MIN_BUTTON_HEIGHT, SPACING } from '@/presentation/theme/metrics';
 
@@ -57,6 +58,7 @@ export function RecipeGrid({ query }: { query: string }): ReactNode {
   return (
     <>
       <FlashList
+        {...FLASH_LIST_DEFAULTS}
         ref={listRef}
         data={filterRecipes(recipes, query)}
         numColumns={columnCount}
@@ -66,9 +68,7 @@ export function RecipeGrid({ query }: { query: string }): ReactNode {
         )}
         ListHeaderComponent={GridHeader}
         ListEmptyComponent={NoMatchState}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal, paddingBottom: insets.bottom + MIN_BUTTON_HEIGHT + SPACING.xxl }}
       />
       {recipeToDelete && <DeleteRecipeDialog recipe={recipeToDelete} onClose={() => setRecipeToDelete(null)} />}

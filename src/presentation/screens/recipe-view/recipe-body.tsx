@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { groupRows, groupRowsIntoBands, type RowBand } from '@/domain/recipes/group-rows';
 import { Button } from '@/presentation/components/button';
 import { EmptyState } from '@/presentation/components/empty-state';
+import { FLASH_LIST_DEFAULTS } from '@/presentation/components/flash-list-defaults';
 import { flattenGroups, type RowListItem } from '@/presentation/components/flatten-groups';
 import { SectionLabel } from '@/presentation/components/section-label';
 import { useIsWide } from '@/presentation/hooks/use-is-wide';
@@ -33,6 +34,7 @@ export function RecipeBody({ record, actions, onPhotoHiddenChange }: RecipeBodyP
 
   return (
     <FlashList
+      {...FLASH_LIST_DEFAULTS}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => ('kind' in item ? item.kind : 'band')}
@@ -63,7 +65,6 @@ export function RecipeBody({ record, actions, onPhotoHiddenChange }: RecipeBodyP
           </>
         ) : null
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       onScroll={(event) => onPhotoHiddenChange(event.nativeEvent.contentOffset.y > photoHiddenOffset)}
       contentContainerStyle={{
         paddingHorizontal: isWide ? SPACING.xxl : SPACING.lg,

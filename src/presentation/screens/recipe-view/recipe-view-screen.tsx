@@ -7,13 +7,13 @@ import { IDENTITY_TRANSFORM } from '@/domain/recipes/transform-recipe';
 import { useRecipeStore } from '@/presentation/app-context';
 import { DisplayedRecipeContext } from '@/presentation/components/displayed-recipe';
 import { Footer } from '@/presentation/components/footer';
+import { QuantityOpacityContext, useQuantityFade } from '@/presentation/components/quantity-fade';
 import { Screen } from '@/presentation/components/screen';
 import { useIsWide } from '@/presentation/hooks/use-is-wide';
 import { type ScreenProps, useAppNavigation } from '@/presentation/navigation/routes';
 
 import { ConversionSheet } from './convert/conversion-sheet';
 import { PrimaryActions } from './primary-actions';
-import { QuantityOpacityContext, useQuantityFade } from './quantity-fade';
 import { RecipeBody } from './recipe-body';
 import { RecipeToolbar } from './recipe-toolbar';
 import type { RecipeViewActions } from './recipe-view-props';

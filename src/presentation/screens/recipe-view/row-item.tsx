@@ -4,8 +4,9 @@ import type { IngredientRow } from '@/domain/recipes/row';
 import type { RowColour } from '@/domain/recipes/row-colours';
 import type { RowListItem } from '@/presentation/components/flatten-groups';
 import { GroupHeadingLabel } from '@/presentation/components/group-heading-label';
+import { Icon } from '@/presentation/components/icon';
+import { IngredientItem } from '@/presentation/components/ingredient-item';
 
-import { IngredientItem } from './ingredient-item';
 import { StepItem } from './step-item';
 
 export interface RowItemProps {
@@ -19,7 +20,17 @@ export function RowItem({ item, defaultColour, onIngredientPress }: RowItemProps
     case 'heading':
       return <GroupHeadingLabel text={item.heading.text} colour={item.heading.colour ?? defaultColour} />;
     case 'ingredient':
-      return <IngredientItem row={item.row} isFirst={item.isFirst} isLast={item.isLast} onPress={onIngredientPress} />;
+      return (
+        <IngredientItem
+          row={item.row}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          colour={item.row.colour ?? defaultColour}
+          accessibilityHint="Shows this amount in other units"
+          trailing={<Icon name="swap-horizontal-outline" size={18} colour="textSecondary" />}
+          onPress={() => onIngredientPress(item.row)}
+        />
+      );
     case 'step':
       return (
         <StepItem

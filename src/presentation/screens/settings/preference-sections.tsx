@@ -6,7 +6,6 @@ import { createAmount } from '@/domain/quantities/amount';
 import { formatMeasurement } from '@/domain/quantities/format-measurement';
 import { useSettingsStore } from '@/presentation/app-context';
 import { Divider } from '@/presentation/components/card';
-import { Icon } from '@/presentation/components/icon';
 import { IconRow } from '@/presentation/components/icon-row';
 import { SegmentedControl, type SegmentOption } from '@/presentation/components/segmented-control';
 import { SwitchRow } from '@/presentation/components/switch-row';
@@ -69,7 +68,7 @@ export function PreferenceSections(): ReactNode {
         <SwitchRow
           label="Show fractions"
           description={formatFractionSample(settings.showFractions)}
-          leading={<Icon name="pie-chart-outline" colour="accent" />}
+          icon="pie-chart-outline"
           value={settings.showFractions}
           onChange={(showFractions) => void saveSettings({ showFractions })}
         />

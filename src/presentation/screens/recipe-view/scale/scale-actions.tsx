@@ -63,21 +63,27 @@ export function ScaleActions({
     await closeSheet();
   }
 
-  async function saveCopy(showError: (message: string) => void): Promise<void> {
+  /** Resolves to false when the free limit prevented the attempt. */
+  async function attemptCopy(showError: (message: string) => void): Promise<boolean> {
     const { title, photoUri } = record.recipe;
     const content = { ...transformed, recipe: { ...transformed.recipe, title: createCopyTitle(title) } };
     const inserted = await insertRecipe(content, photoUri === null ? null : { kind: 'stored', photoUri });
-    if (inserted.ok) {
-      await closeSheet();
-      navigation.replace('RecipeView', { recipeId: inserted.value.recipe.id });
-      showToast({ message: 'Saved as a copy' });
-    } else if (inserted.error === 'limit-reached') {
-      // Keeps the chosen size on screen in case the user declines the upgrade.
-      await applyToDisplay();
-      if (await requestUpgrade('recipe-limit')) await saveCopy((message) => showToast({ message, isError: true }));
-    } else {
+    if (!inserted.ok) {
+      if (inserted.error === 'limit-reached') return false;
       showError(STORAGE_ERROR_MESSAGES[inserted.error]);
+      return true;
     }
+    await closeSheet();
+    navigation.replace('RecipeView', { recipeId: inserted.value.recipe.id });
+    showToast({ message: 'Saved as a copy' });
+    return true;
+  }
+
+  async function saveCopy(): Promise<void> {
+    if (await attemptCopy(setErrorMessage)) return;
+    // Keeps the chosen size on screen in case the user declines the upgrade.
+    await applyToDisplay();
+    if (await requestUpgrade('recipe-limit')) await attemptCopy((message) => showToast({ message, isError: true }));
   }
 
   return (
@@ -91,7 +97,7 @@ export function ScaleActions({
           variant="secondary"
           label="Save as copy"
           isDisabled={!canStore}
-          onPress={() => runAction(() => saveCopy(setErrorMessage))}
+          onPress={() => runAction(saveCopy)}
           style={styles.button}
         />
         <Button

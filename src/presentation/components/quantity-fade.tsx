@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useContext, useS
 import { Animated } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { FADE_DURATION_MS } from '@/presentation/theme/metrics';
+import { FADE_DURATION_MS } from '../theme/metrics';
 
 const START_OPACITY = 0.35;
 
