@@ -4,7 +4,7 @@ import { findMatchRanges } from './find-match-ranges';
 import { FOODS } from './food-database';
 
 describe('findMatchRanges', () => {
-  it.each([
+  test.each([
     ['Carrot', 'carr', ['Carr']],
     ['Watermelon', 'melon', ['melon']],
     ['Smoked paprika', 'pap smo', ['Smo', 'pap']],
@@ -18,15 +18,15 @@ describe('findMatchRanges', () => {
     expect(findMatchRanges(name, query).map(({ start, end }) => name.slice(start, end))).toEqual(expected);
   });
 
-  it('prefers the start of a word to an earlier substring', () => {
+  test('prefers the start of a word to an earlier substring', () => {
     expect(findMatchRanges('Pineapple apple', 'app')).toEqual([{ start: 10, end: 13 }]);
   });
 
-  it('merges overlapping matches', () => {
+  test('merges overlapping matches', () => {
     expect(findMatchRanges('Buttermilk', 'butter term')).toEqual([{ start: 0, end: 7 }]);
   });
 
-  it('returns sorted, non-empty, disjoint ranges inside the name', () => {
+  test('returns sorted, non-empty, disjoint ranges inside the name', () => {
     const sliceBounds = fc.array(fc.tuple(fc.nat(10), fc.nat(20)), { minLength: 1, maxLength: 4 });
     const property = fc.property(fc.constantFrom(...FOODS), sliceBounds, ({ name }, bounds) => {
       const query = bounds.map(([start, end]) => name.slice(start, end)).join(' ');

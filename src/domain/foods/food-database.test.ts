@@ -15,51 +15,51 @@ function findFoodsOutsideRange(foods, minDensity, maxDensity) {
 }
 
 describe('FOODS', () => {
-  it('holds more than 2,600 foods', () => {
+  test('holds more than 2,600 foods', () => {
     expect(FOODS.length).toBeGreaterThan(2600);
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(findDuplicates(FOODS.map((food) => food.id))).toEqual([]);
   });
 
-  it('uses slugs as ids', () => {
+  test('uses slugs as ids', () => {
     expect(FOODS.filter((food) => !/^[a-z0-9]+(-[a-z0-9]+)*$/.test(food.id))).toEqual([]);
   });
 
-  it('uses each name, synonym and alias once', () => {
+  test('uses each name, synonym and alias once', () => {
     expect(findDuplicates(listFoodTerms(FOODS).map((term) => term.normalisedText))).toEqual([]);
   });
 
-  it('starts each searchKey with the name', () => {
+  test('starts each searchKey with the name', () => {
     expect(FOODS.filter((food) => food.searchKey.split('|')[0] !== food.name)).toEqual([]);
   });
 
-  it('has only terms that normalise to ASCII words', () => {
+  test('has only terms that normalise to ASCII words', () => {
     const texts = listFoodTerms(FOODS).map((term) => term.normalisedText);
 
     expect(texts.filter((text) => !/^[a-z0-9%&]+( [a-z0-9%&]+)*$/.test(text))).toEqual([]);
   });
 
-  it('uses exactly the categories in FOOD_CATEGORIES', () => {
+  test('uses exactly the categories in FOOD_CATEGORIES', () => {
     expect(new Set(FOODS.map((food) => food.category))).toEqual(new Set(FOOD_CATEGORIES));
   });
 
-  it('uses popularity levels 0 to 3', () => {
+  test('uses popularity levels 0 to 3', () => {
     expect(new Set(FOODS.map((food) => food.popularity))).toEqual(new Set([0, 1, 2, 3]));
   });
 
-  it('contains every staple food', () => {
+  test('contains every staple food', () => {
     expect(STAPLE_FOOD_IDS.filter((foodId) => !findFoodById(foodId))).toEqual([]);
   });
 
-  it('contains every food that a regional name refers to', () => {
+  test('contains every food that a regional name refers to', () => {
     const foodIds = [...FOOD_IDS_BY_REGIONAL_NAME.values()].flatMap(({ uk, us }) => [uk, us]);
 
     expect(foodIds.filter((foodId) => foodId !== null && !findFoodById(foodId))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['milk', true],
     ['olive-oil', true],
     ['lemon-juice', true],
@@ -72,25 +72,25 @@ describe('FOODS', () => {
 });
 
 describe('densities', () => {
-  it('exist for at least 1,000 foods', () => {
+  test('exist for at least 1,000 foods', () => {
     expect(FOODS_WITH_DENSITY.length).toBeGreaterThanOrEqual(1000);
   });
 
-  it('exist exactly for the foods with a USDA number', () => {
+  test('exist exactly for the foods with a USDA number', () => {
     expect(FOODS.filter((food) => /^\d{5}$/.test(food.usdaNumber) !== (food.densityGPerMl !== null))).toEqual([]);
   });
 
-  it('lie between 0.01 and 1.5 g/ml', () => {
+  test('lie between 0.01 and 1.5 g/ml', () => {
     expect(findFoodsOutsideRange(FOODS_WITH_DENSITY, 0.01, 1.5)).toEqual([]);
   });
 
-  it('lie between 0.85 and 1.45 g/ml for liquids', () => {
+  test('lie between 0.85 and 1.45 g/ml for liquids', () => {
     const liquids = FOODS_WITH_DENSITY.filter((food) => food.isLiquid);
 
     expect(findFoodsOutsideRange(liquids, 0.85, 1.45)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['Oils & fats', 0.85, 0.97],
     ['Herbs', 0.01, 0.35],
     ['Flours & grains', 0.05, 0.9],
@@ -102,7 +102,7 @@ describe('densities', () => {
     expect(findFoodsOutsideRange(foods, minDensity, maxDensity)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['plain-flour', 125],
     ['butter', 227],
     ['sugar', 200],
@@ -116,17 +116,17 @@ describe('densities', () => {
     expect(findFoodById(foodId).densityGPerMl * 236.588).toBeCloseTo(expectedGrams, 0);
   });
 
-  it('are null where volume makes no sense', () => {
+  test('are null where volume makes no sense', () => {
     expect(findFoodById('chicken-breast').densityGPerMl).toBeNull();
   });
 });
 
 describe('findFoodById', () => {
-  it('returns the food with that id', () => {
+  test('returns the food with that id', () => {
     expect(findFoodById('carrot').name).toBe('Carrot');
   });
 
-  it.each([null, 'unknown-food'])('returns null for %p', (foodId) => {
+  test.each([null, 'unknown-food'])('returns null for %p', (foodId) => {
     expect(findFoodById(foodId)).toBeNull();
   });
 });

@@ -4,7 +4,7 @@ import { matchFood } from './match-food';
 import { FOOD_IDS_BY_REGIONAL_NAME } from './regional-names';
 
 describe('matchFood', () => {
-  it.each([
+  test.each([
     ['BUTTER', 'butter'],
     ['all purpose flour', 'plain-flour'],
     ['flour', 'plain-flour'],
@@ -20,11 +20,11 @@ describe('matchFood', () => {
     expect(matchFood(FOODS, name, 'uk').id).toBe(expectedId);
   });
 
-  it.each(['', 'carr', 'butter chicken', 'milk of magnesia'])('does not link %p', (name) => {
+  test.each(['', 'carr', 'butter chicken', 'milk of magnesia'])('does not link %p', (name) => {
     expect(matchFood(FOODS, name, 'uk')).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['corn flour', 'uk', 'cornflour'],
     ['corn flour', 'metric', 'cornflour'],
     ['corn flour', 'us', 'maize-flour'],
@@ -39,14 +39,14 @@ describe('matchFood', () => {
     expect(matchFood(FOODS, name, unitSystem).id).toBe(expectedId);
   });
 
-  it.each([
+  test.each([
     ['coriander', 'us'],
     ['tomato sauce', 'uk'],
   ])('does not link %p in a %s recipe, where it is ambiguous', (name, unitSystem) => {
     expect(matchFood(FOODS, name, unitSystem)).toBeNull();
   });
 
-  it('links every term that is not regional to its own food', () => {
+  test('links every term that is not regional to its own food', () => {
     const mismatchedTerms = listFoodTerms(FOODS)
       .filter((term) => !FOOD_IDS_BY_REGIONAL_NAME.has(term.normalisedText))
       .filter((term) => matchFood(FOODS, term.normalisedText, 'us') !== term.food);

@@ -14,7 +14,7 @@ function queryIds(query) {
 }
 
 describe('matching', () => {
-  it.each([
+  test.each([
     ['case', 'CARROT', 'Carrot'],
     ['accents', 'creme fraiche', 'Crème fraîche'],
     ['hyphens', 'self raising flour', 'Self-raising flour'],
@@ -29,34 +29,34 @@ describe('matching', () => {
     expect(queryNames(query)[0]).toBe(expectedName);
   });
 
-  it('matches the start of each word', () => {
+  test('matches the start of each word', () => {
     expect(queryNames('sm pap')[0]).toBe('Smoked paprika');
   });
 
-  it('matches inside a word', () => {
+  test('matches inside a word', () => {
     expect(queryNames('melon')).toContain('Watermelon');
   });
 
-  it('does not match fewer than three letters inside a word', () => {
+  test('does not match fewer than three letters inside a word', () => {
     expect(queryFoods([findFoodById('carrot')], 'rr')).toEqual([]);
   });
 
-  it.each(['', '  ', '-', ',', 'xyzzy', 'carrot xyzzy'])('returns nothing for %p', (query) => {
+  test.each(['', '  ', '-', ',', 'xyzzy', 'carrot xyzzy'])('returns nothing for %p', (query) => {
     expect(queryFoods(FOODS, query)).toEqual([]);
   });
 
-  it('returns at most 50 foods', () => {
+  test('returns at most 50 foods', () => {
     expect(queryFoods(FOODS, 'c')).toHaveLength(50);
   });
 
-  it('keeps a separate index for each foods array', () => {
+  test('keeps a separate index for each foods array', () => {
     const buttermilk = findFoodById('buttermilk');
     queryFoods(FOODS, 'butter');
 
     expect(queryFoods([buttermilk], 'butter')).toEqual([buttermilk]);
   });
 
-  it('returns each food at most once for any query', () => {
+  test('returns each food at most once for any query', () => {
     const property = fc.property(fc.oneof(fc.string(), fc.stringMatching(/^[a-z]{1,3}$/)), (query) => {
       const foodIds = queryIds(query);
       expect(new Set(foodIds).size).toBe(foodIds.length);
@@ -67,7 +67,7 @@ describe('matching', () => {
 });
 
 describe('ranking', () => {
-  it.each([
+  test.each([
     ['carr', 'Carrot'],
     ['egg', 'Egg'],
     ['flo', 'Plain flour'],
@@ -83,7 +83,7 @@ describe('ranking', () => {
     expect(queryNames(query)[0]).toBe(expectedName);
   });
 
-  it('ranks exact, then prefix, then substring matches, whatever the popularity', () => {
+  test('ranks exact, then prefix, then substring matches, whatever the popularity', () => {
     const foods = [
       { ...findFoodById('veggie-burger'), popularity: 3 },
       { ...findFoodById('aubergine'), popularity: 2 },
@@ -93,11 +93,11 @@ describe('ranking', () => {
     expect(queryFoods(foods, 'egg').map((food) => food.name)).toEqual(['Egg', 'Eggplant', 'Veggie burger']);
   });
 
-  it('prefers the food that contains more of the descriptors', () => {
+  test('prefers the food that contains more of the descriptors', () => {
     expect(queryIds('lean ground lamb').slice(0, 2)).toEqual(['lamb-mince', 'lamb']);
   });
 
-  it('ranks any food first for its own name', () => {
+  test('ranks any food first for its own name', () => {
     const property = fc.property(fc.constantFrom(...FOODS), (food) => {
       expect(queryFoods(FOODS, food.name)[0]).toEqual(food);
     });
@@ -107,7 +107,7 @@ describe('ranking', () => {
 });
 
 describe('result names', () => {
-  it.each([
+  test.each([
     ['zucchini', 'courgette', 'Zucchini'],
     ['cilan', 'coriander', 'Cilantro'],
     ['heavy cream', 'double-cream', 'Heavy cream'],
@@ -115,11 +115,11 @@ describe('result names', () => {
     expect(queryFoods(FOODS, query)[0]).toMatchObject({ id, name });
   });
 
-  it('use the main name when it matches as well as a synonym', () => {
+  test('use the main name when it matches as well as a synonym', () => {
     expect(queryFoods([findFoodById('double-cream')], 'cream')[0].name).toBe('Double cream');
   });
 
-  it('use the main name when an alias matches', () => {
+  test('use the main name when an alias matches', () => {
     expect(queryNames('flour')[0]).toBe('Plain flour');
   });
 });

@@ -3,22 +3,22 @@ import { annotateTemperatures } from './annotate-temperatures';
 const getHints = (text) => annotateTemperatures(text).flatMap((segment) => segment.hint ?? []);
 
 describe('annotateTemperatures', () => {
-  it('splits the step after the temperature', () => {
+  test('splits the step after the temperature', () => {
     expect(annotateTemperatures('Heat the oven to 200°C and grease a tin.')).toEqual([
       { text: 'Heat the oven to 200°C', hint: '400°F · gas 6' },
       { text: ' and grease a tin.', hint: null },
     ]);
   });
 
-  it('returns a step with no temperature as one segment', () => {
+  test('returns a step with no temperature as one segment', () => {
     expect(annotateTemperatures('Stir well.')).toEqual([{ text: 'Stir well.', hint: null }]);
   });
 
-  it('puts the hint after the bracket that closes a setting', () => {
+  test('puts the hint after the bracket that closes a setting', () => {
     expect(annotateTemperatures('Bake at 200°C (180°C fan).')[0].text).toBe('Bake at 200°C (180°C fan)');
   });
 
-  it.each([
+  test.each([
     '350°F',
     '350 °F',
     '350° F',
@@ -33,14 +33,14 @@ describe('annotateTemperatures', () => {
     expect(getHints(`Bake at ${temperature}.`)).toEqual(['180°C · gas 4']);
   });
 
-  it.each(['180°C', '180ºC', '180˚C', '180oC', '180C', '180c', '180℃', '180 degrees Celsius', '180 centigrade'])(
+  test.each(['180°C', '180ºC', '180˚C', '180oC', '180C', '180c', '180℃', '180 degrees Celsius', '180 centigrade'])(
     'reads %j as Celsius',
     (temperature) => {
       expect(getHints(`Bake at ${temperature}.`)).toEqual(['350°F · gas 4']);
     },
   );
 
-  it.each([
+  test.each([
     ['gas mark 4', '180°C · 350°F'],
     ['Gas 7', '220°C · 425°F'],
     ['gas mark ½', '120°C · 250°F'],
@@ -52,7 +52,7 @@ describe('annotateTemperatures', () => {
     expect(getHints(`Heat the oven to ${temperature}`)).toEqual([expected]);
   });
 
-  it.each([
+  test.each([
     ['175°C', '350°F · gas 4'],
     ['210°C', '410°F · gas 6'],
     ['360°F', '180°C · gas 4'],
@@ -61,7 +61,7 @@ describe('annotateTemperatures', () => {
     expect(getHints(`Heat the oven to ${temperature}`)).toEqual([expected]);
   });
 
-  it.each([
+  test.each([
     ['Bake at 180-200°C', '350–400°F · gas 4–6'],
     ['Bake at 350°F to 375°F', '180–190°C · gas 4–5'],
     ['Bake at 180C-200C', '350–400°F · gas 4–6'],
@@ -71,7 +71,7 @@ describe('annotateTemperatures', () => {
     expect(getHints(text)).toEqual([expected]);
   });
 
-  it.each([
+  test.each([
     'Bake at 160°C fan',
     'Bake at fan 160C',
     'Heat a fan oven to 160°C',
@@ -81,7 +81,7 @@ describe('annotateTemperatures', () => {
     expect(getHints(text)).toEqual(['no fan: 180°C · 350°F · gas 4']);
   });
 
-  it.each([
+  test.each([
     ['200C/180C fan/gas 6', '400°F'],
     ['200C fan 180C', '400°F · gas 6'],
     ['220°C / gas mark 7', '425°F'],
@@ -91,7 +91,7 @@ describe('annotateTemperatures', () => {
     expect(getHints(`Heat the oven to ${setting}.`)).toEqual([expected]);
   });
 
-  it.each([
+  test.each([
     ['Roast until the thigh reaches 165°F', '74°C'],
     ['Heat the oil to 350°F', '177°C'],
     ['Heat 2 inches of oil in a Dutch oven to 375°F', '191°C'],
@@ -106,7 +106,7 @@ describe('annotateTemperatures', () => {
     expect(getHints(text)).toEqual([expected]);
   });
 
-  it.each([
+  test.each([
     'Toss in oil and roast at 350°F',
     'Bake the sugar cookies at 350°F',
     'Fry the chops, then move them to a 350°F oven',
@@ -119,15 +119,15 @@ describe('annotateTemperatures', () => {
     expect(getHints(text)).toEqual(['180°C · gas 4']);
   });
 
-  it('gives each end of a change its own hint', () => {
+  test('gives each end of a change its own hint', () => {
     expect(getHints('Reduce the oven from 220°C to 180°C')).toEqual(['425°F · gas 7', '350°F · gas 4']);
   });
 
-  it('judges each temperature of a step separately', () => {
+  test('judges each temperature of a step separately', () => {
     expect(getHints('Roast at 425°F until the centre is 130°F.')).toEqual(['220°C · gas 7', '54°C']);
   });
 
-  it.each([
+  test.each([
     'Bake at 350°F (175°C)',
     'Bake at 180°C/160°C fan/350°F/gas 4',
     'Bake at 160°C fan (350°F)',
@@ -138,7 +138,7 @@ describe('annotateTemperatures', () => {
     expect(getHints(text)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     'Add 2 C flour',
     'Add 1/2 c sugar',
     'Turn the tray 180 degrees',

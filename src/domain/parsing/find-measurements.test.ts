@@ -1,7 +1,7 @@
 import { findMeasurements } from './find-measurements';
 
 describe('findMeasurements', () => {
-  it.each([
+  test.each([
     ['Add 200 g of the flour and ½ cup milk.', ['200 g', '½ cup']],
     ['Rub in 50g/2oz butter', ['50g', '2oz']],
     ['Loosen with 2 to 3 tbsp water', ['2 to 3 tbsp']],
@@ -14,7 +14,7 @@ describe('findMeasurements', () => {
     expect(findMeasurements(text)).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     'Bake at 180C for 20 minutes',
     'Heat the oven to 200 C.',
     'Cut into 2 cm cubes',

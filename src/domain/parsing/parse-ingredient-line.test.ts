@@ -8,7 +8,7 @@ function createIngredient(quantity, unit, name, note = '', fields = {}) {
 
 /** Each case is a line followed by the arguments of `createIngredient`. */
 function testLines(title, cases) {
-  it.each(cases)(`${title}: %s`, (line, ...expected) => {
+  test.each(cases)(`${title}: %s`, (line, ...expected) => {
     expect(parseUsLine(line)).toEqual(createIngredient(...expected));
   });
 }
@@ -51,7 +51,7 @@ describe('numbers', () => {
     ['750g-1kg potatoes', 750, 'g', 'potatoes', '', { quantityMax: 1000 }],
   ]);
 
-  it.each([
+  test.each([
     '1/0 cup flour',
     '11/2 cups flour',
     '1.000 g flour',
@@ -81,7 +81,7 @@ describe('numbers', () => {
 });
 
 describe('units', () => {
-  it.each([
+  test.each([
     ['1 tbsp oil', 'uk', 'tbsp'],
     ['1 tbsp oil', 'metric', 'tbsp'],
     ['1 tbsp oil', 'us', 'us_tbsp'],
@@ -107,7 +107,7 @@ describe('units', () => {
     ['2 gallons water', 8, 'us_quart', 'water'],
   ]);
 
-  it('reads a UK quart as two UK pints', () => {
+  test('reads a UK quart as two UK pints', () => {
     expect(parseIngredientLine('1 quart stock', 'uk')).toEqual(createIngredient(2, 'uk_pint', 'stock'));
   });
 
@@ -148,7 +148,7 @@ describe('several amounts', () => {
     ['1 cup minus 2 tbsp flour', 0.875, 'us_cup', 'flour'],
   ]);
 
-  it('adds US spoons to a cup in any system', () => {
+  test('adds US spoons to a cup in any system', () => {
     expect(parseIngredientLine('1 cup plus 2 tbsp flour', 'metric').quantity).toBe(1.125);
   });
 
@@ -233,7 +233,7 @@ describe('name and note', () => {
     ['1 tbsp lime, lemon or orange juice', 1, 'us_tbsp', 'lime, lemon or orange juice'],
   ]);
 
-  it('continues an overlong name in the note', () => {
+  test('continues an overlong name in the note', () => {
     const words = 'plum '.repeat(40).trim();
     const { name, note } = parseUsLine(`2 ${words}`);
     expect([name.length, `${name} ${note}`]).toEqual([119, words]);
@@ -241,7 +241,7 @@ describe('name and note', () => {
 });
 
 describe('untidy input', () => {
-  it.each([
+  test.each([
     '- 200g sugar',
     '-200g sugar',
     '* 200 g sugar',

@@ -29,7 +29,7 @@ const listRows = (text) => parseText(text).rows.map((row) => `${row.kind}: ${row
 const joinLines = (...lines) => lines.join('\n');
 
 describe('a whole recipe', () => {
-  it('reads the title, tagline, yield and system', () => {
+  test('reads the title, tagline, yield and system', () => {
     expect(parseText(CRUMBLE)).toMatchObject({
       title: 'Plum crumble',
       tagline: 'Sharp fruit under a buttery top.',
@@ -39,7 +39,7 @@ describe('a whole recipe', () => {
     });
   });
 
-  it('makes rows of the groups, ingredients and steps, but not of the section labels', () => {
+  test('makes rows of the groups, ingredients and steps, but not of the section labels', () => {
     expect(listRows(CRUMBLE)).toEqual([
       'heading: For the fruit',
       'ingredient: plums',
@@ -51,7 +51,7 @@ describe('a whole recipe', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['CRLF', CRUMBLE.replaceAll('\n', '\r\n')],
     ['no-break spaces', CRUMBLE.replaceAll(' ', '\u00a0')],
     ['extra blank lines', CRUMBLE.replaceAll('\n', '\n \n\n')],
@@ -76,14 +76,14 @@ describe('a whole recipe', () => {
 });
 
 describe('title', () => {
-  it.each(['3 Bean Chilli', '10 minute noodles', '5-Minute Fudge', 'A simple loaf', 'One pot pasta'])(
+  test.each(['3 Bean Chilli', '10 minute noodles', '5-Minute Fudge', 'A simple loaf', 'One pot pasta'])(
     'reads %j as a title',
     (title) => {
       expect(parseText(joinLines(title, '2 onions')).title).toBe(title);
     },
   );
 
-  it.each(['200g flour', '3 eggs', 'Ingredients', 'For the pastry', 'a pinch of salt', 'Flour: 200g', '- salt'])(
+  test.each(['200g flour', '3 eggs', 'Ingredients', 'For the pastry', 'a pinch of salt', 'Flour: 200g', '- salt'])(
     'is empty when the text starts with %j',
     (line) => {
       expect(parseText(joinLines(line, '2 onions')).title).toBe('');
@@ -92,7 +92,7 @@ describe('title', () => {
 });
 
 describe('yield and times', () => {
-  it.each([
+  test.each([
     ['Serves: 6 people', 6, ''],
     ['Serves four', 4, ''],
     ['🍽️ Servings: 8', 8, ''],
@@ -108,27 +108,27 @@ describe('yield and times', () => {
     expect(parseText(joinLines('Bake', line, '2 eggs'))).toMatchObject({ servings, yieldLabel, tagline: '' });
   });
 
-  it('reads a yield in the title', () => {
+  test('reads a yield in the title', () => {
     expect(parseText('Scones (makes 8)\n2 eggs')).toMatchObject({ title: 'Scones', servings: 8 });
   });
 
-  it('takes the lower end of a range and keeps the range in the tagline', () => {
+  test('takes the lower end of a range and keeps the range in the tagline', () => {
     expect(parseText('Stew\nServes 4-6')).toMatchObject({ servings: 4, tagline: 'Serves 4-6' });
   });
 
-  it('keeps a yield outside the limits as text', () => {
+  test('keeps a yield outside the limits as text', () => {
     expect(parseText('Stew\nServes 5000')).toMatchObject({ servings: null, tagline: 'Serves 5000' });
   });
 
-  it('puts the times in the tagline', () => {
+  test('puts the times in the tagline', () => {
     expect(parseText('Stew\nPrep: 10 mins | Serves 4 | Cook: 1 hour').tagline).toBe('Prep: 10 mins · Cook: 1 hour');
   });
 
-  it('keeps "Cook 5 minutes" among the steps', () => {
+  test('keeps "Cook 5 minutes" among the steps', () => {
     expect(listRows('Method\nCook 5 minutes')).toEqual(['step: Cook 5 minutes']);
   });
 
-  it('keeps a timed instruction among unlabelled steps', () => {
+  test('keeps a timed instruction among unlabelled steps', () => {
     expect(listRows('2 eggs\nCook 5 minutes, stirring.')).toEqual([
       'ingredient: eggs',
       'step: Cook 5 minutes, stirring.',
@@ -137,7 +137,7 @@ describe('yield and times', () => {
 });
 
 describe('layout', () => {
-  it('separates ingredients from steps with no labels or markers', () => {
+  test('separates ingredients from steps with no labels or markers', () => {
     expect(listRows(joinLines('Pancakes', '2 eggs', 'salt', 'Whisk everything', 'Ladle into a pan'))).toEqual([
       'ingredient: eggs',
       'ingredient: salt',
@@ -146,7 +146,7 @@ describe('layout', () => {
     ]);
   });
 
-  it('reads a second ingredient list among the steps', () => {
+  test('reads a second ingredient list among the steps', () => {
     expect(listRows(joinLines('Method', 'Bake the cake.', 'ICING', '100g icing sugar', 'Spread it on.'))).toEqual([
       'step: Bake the cake.',
       'heading: ICING',
@@ -155,7 +155,7 @@ describe('layout', () => {
     ]);
   });
 
-  it('reads a list on the line of its label', () => {
+  test('reads a list on the line of its label', () => {
     expect(listRows('Ingredients: 2 eggs, beaten, 10g butter\nMethod: 1. Melt it. 2. Stir.')).toEqual([
       'ingredient: eggs',
       'ingredient: butter',
@@ -164,18 +164,18 @@ describe('layout', () => {
     ]);
   });
 
-  it('does not read a list number as an amount', () => {
+  test('does not read a list number as an amount', () => {
     const { rows } = parseText('Ingredients\n1. 3 onions\n2. Salt');
     expect(rows.map((row) => row.quantity)).toEqual([3, null]);
   });
 
-  it('joins a number, unit and food from separate lines', () => {
+  test('joins a number, unit and food from separate lines', () => {
     expect(parseText('Ingredients\n2\ncups\nflour').rows).toMatchObject([
       { quantity: 2, unit: 'us_cup', name: 'flour' },
     ]);
   });
 
-  it('does not make a heading of the last ingredient before numbered steps', () => {
+  test('does not make a heading of the last ingredient before numbered steps', () => {
     expect(listRows('Ingredients\nBread\nButter\n1. Toast it')).toEqual([
       'ingredient: Bread',
       'ingredient: Butter',
@@ -183,7 +183,7 @@ describe('layout', () => {
     ]);
   });
 
-  it('ends a nested group where its indentation ends', () => {
+  test('ends a nested group where its indentation ends', () => {
     expect(listRows('Ingredients\n- Spices:\n  - 1 tsp mace\n- 2 eggs')).toEqual([
       'heading: Spices',
       'ingredient: mace',
@@ -192,7 +192,7 @@ describe('layout', () => {
     ]);
   });
 
-  it('joins a step that wraps before a number or a capital', () => {
+  test('joins a step that wraps before a number or a capital', () => {
     const lines = [
       'Add the beans and let them simmer a further',
       '20 minutes, then stir in all of the grated',
@@ -201,11 +201,11 @@ describe('layout', () => {
     expect(listRows(`Method\n1. ${joinLines(...lines)}`)).toEqual([`step: ${lines.join(' ')}`]);
   });
 
-  it('keeps lower-case steps apart', () => {
+  test('keeps lower-case steps apart', () => {
     expect(listRows('Method\nmelt the butter and the syrup in a big pan\nstir in the oats.')).toHaveLength(2);
   });
 
-  it('moves equipment after the method', () => {
+  test('moves equipment after the method', () => {
     expect(listRows('Equipment\n2 bowls\nIngredients\n2 eggs\nMethod\nBeat.')).toEqual([
       'ingredient: eggs',
       'step: Beat.',
@@ -214,7 +214,7 @@ describe('layout', () => {
     ]);
   });
 
-  it("gathers a web page's controls in one row for review", () => {
+  test("gathers a web page's controls in one row for review", () => {
     expect(parseText('Fudge\nJump to Recipe\nIngredients 1x2x3x\n2 eggs').rows.at(-1)).toMatchObject({
       text: 'Jump to Recipe · 1x2x3x',
       needsReview: true,
@@ -225,36 +225,42 @@ describe('layout', () => {
 describe('ingredient rows', () => {
   const parseRow = (line) => parseText(joinLines('Ingredients', line, 'Method', 'Mix.')).rows[0];
 
-  it('links a food by its whole name', () => {
+  test('links a food by its whole name', () => {
     expect(parseRow('50g butter, melted').foodId).toBe('butter');
   });
 
-  it('links the tinned form of a food that comes in a tin', () => {
+  test('links the tinned form of a food that comes in a tin', () => {
     expect(parseRow('400g tin chickpeas').foodId).toBe('cooked-chickpeas');
   });
 
-  it('does not link a food by part of its name', () => {
+  test('does not link a food by part of its name', () => {
     expect(parseRow('1 butter lettuce').foodId).not.toBe('butter');
   });
 
-  it.each(['11/2 cups flour, sifted', 'If you have no stock, water will do', 'two hundred grams flour'])(
+  test.each(['11/2 cups flour, sifted', 'If you have no stock, water will do', 'two hundred grams flour'])(
     'keeps %j as typed and marks it',
     (line) => {
       expect(parseRow(line)).toMatchObject({ quantity: null, name: line, note: '', needsReview: true });
     },
   );
 
-  it.each(['2 eggs plus 1 yolk', '1 lime and 2 lemons'])('marks %j, whose second quantity would not scale', (line) => {
-    expect(parseRow(line).needsReview).toBe(true);
-  });
+  test.each(['2 eggs plus 1 yolk', '1 lime and 2 lemons'])(
+    'marks %j, whose second quantity would not scale',
+    (line) => {
+      expect(parseRow(line).needsReview).toBe(true);
+    },
+  );
 
-  it.each(['2 eggs', 'salt', '500g 00 flour', '100g 70% chocolate', '2cm piece ginger'])('does not mark %j', (line) => {
-    expect(parseRow(line).needsReview).toBe(false);
-  });
+  test.each(['2 eggs', 'salt', '500g 00 flour', '100g 70% chocolate', '2cm piece ginger'])(
+    'does not mark %j',
+    (line) => {
+      expect(parseRow(line).needsReview).toBe(false);
+    },
+  );
 });
 
 describe('unit system', () => {
-  it.each([
+  test.each([
     ['200g flour\n1 tsp salt', 'us', 'metric'],
     ['2 cups (250 g) flour', 'metric', 'us'],
     ['8 oz caster sugar\n1 pint milk', 'us', 'uk'],
@@ -270,11 +276,11 @@ describe('unit system', () => {
     expect(parseText(text, { defaultUnitSystem }).unitSystem).toBe(expected);
   });
 
-  it('sizes spoons by the inferred system', () => {
+  test('sizes spoons by the inferred system', () => {
     expect(parseText('1 cup milk\n1 tbsp oil').rows[1].unit).toBe('us_tbsp');
   });
 
-  it('uses a chosen system over the evidence', () => {
+  test('uses a chosen system over the evidence', () => {
     expect(parseText('1 pint heavy cream', { unitSystem: 'uk' })).toMatchObject({
       unitSystem: 'uk',
       rows: [{ unit: 'uk_pint' }],
@@ -283,7 +289,7 @@ describe('unit system', () => {
 });
 
 describe('limits', () => {
-  it.each([
+  test.each([
     ['empty', ' \n\u00a0\n'],
     ['text-too-long', 'a'.repeat(MAX_RECIPE_TEXT_LENGTH + 1)],
     ['too-many-rows', '2 eggs\n'.repeat(MAX_ROW_COUNT + 1)],
@@ -292,14 +298,14 @@ describe('limits', () => {
     expect(parseRecipeText(text, OPTIONS)).toEqual({ ok: false, error });
   });
 
-  it('splits an overlong step between sentences', () => {
+  test('splits an overlong step between sentences', () => {
     const sentence = 'Stir the pot again. ';
     const sentencesPerRow = MAX_ROW_TEXT_LENGTH / sentence.length;
     const { rows } = parseText(`Method\n${sentence.repeat(sentencesPerRow + 1)}`);
     expect(rows.map((row) => row.text)).toEqual([sentence.repeat(sentencesPerRow).trim(), sentence.trim()]);
   });
 
-  it('moves the description that the tagline cannot hold to the notes', () => {
+  test('moves the description that the tagline cannot hold to the notes', () => {
     const story = `It is ${'very '.repeat(30)}good.`;
     expect(parseText(`Stew\nA winter dish. ${story}\nIngredients\n2 onions`)).toMatchObject({
       tagline: 'A winter dish.',
@@ -307,7 +313,7 @@ describe('limits', () => {
     });
   });
 
-  it('keeps an overlong ingredient as a step for review', () => {
+  test('keeps an overlong ingredient as a step for review', () => {
     const line = `2 onions, ${'very '.repeat(80)}thin`;
     expect(parseText(`Ingredients\n${line}`).rows).toEqual([
       { kind: 'step', text: line, colour: null, needsReview: true },

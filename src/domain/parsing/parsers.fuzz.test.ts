@@ -49,7 +49,7 @@ function assertProperty(...parameters) {
 }
 
 describe('parseIngredientLine on arbitrary input', () => {
-  it('returns an ingredient within the limits', () => {
+  test('returns an ingredient within the limits', () => {
     assertProperty(lineArbitrary, fc.constantFrom(...UNIT_SYSTEMS), (line, unitSystem) => {
       const ingredient = parseIngredientLine(line, unitSystem);
       expect(amountSchema.safeParse(ingredient).error).toBeUndefined();
@@ -61,7 +61,7 @@ describe('parseIngredientLine on arbitrary input', () => {
 });
 
 describe('parseRecipeText on arbitrary input', () => {
-  it('returns a recipe within the limits', () => {
+  test('returns a recipe within the limits', () => {
     assertProperty(recipeTextArbitrary, (text) => {
       const result = parseText(text);
       fc.pre(result.ok);
@@ -73,7 +73,7 @@ describe('parseRecipeText on arbitrary input', () => {
     });
   });
 
-  it('drops no food word', () => {
+  test('drops no food word', () => {
     assertProperty(fc.array(fc.oneof(lineArbitrary, fc.constantFrom(...LABELS))), (lines) => {
       const text = lines.join('\n');
       const { title, tagline, yieldLabel, rows = [] } = parseText(text).value ?? {};
@@ -90,7 +90,7 @@ describe('parseRecipeText on arbitrary input', () => {
 });
 
 describe('annotateTemperatures on arbitrary input', () => {
-  it('returns segments that concatenate to the input', () => {
+  test('returns segments that concatenate to the input', () => {
     assertProperty(lineArbitrary, (text) => {
       expect(
         annotateTemperatures(text)
@@ -100,7 +100,7 @@ describe('annotateTemperatures on arbitrary input', () => {
     });
   });
 
-  it('returns only hints that hold a temperature', () => {
+  test('returns only hints that hold a temperature', () => {
     assertProperty(tokenLineArbitrary, fc.constantFrom('180°C', '350F', 'gas 4'), tokenLineArbitrary, (...parts) => {
       const hints = annotateTemperatures(parts.join('')).flatMap((segment) => segment.hint ?? []);
       expect(hints.filter((hint) => hint.includes('NaN') || !/\d°[CF]|gas ./.test(hint))).toEqual([]);
@@ -109,7 +109,7 @@ describe('annotateTemperatures on arbitrary input', () => {
 });
 
 describe('findMeasurements on arbitrary input', () => {
-  it('returns only text that ends in a unit', () => {
+  test('returns only text that ends in a unit', () => {
     assertProperty(lineArbitrary, (text) => {
       expect(findMeasurements(text).filter((measurement) => !/^\S.*[a-z]$/is.test(measurement))).toEqual([]);
     });

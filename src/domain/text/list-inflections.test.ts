@@ -11,19 +11,19 @@ const SINGULAR_PLURAL_PAIRS = [
 ];
 
 describe('listInflections', () => {
-  it('lists the text itself first', () => {
+  test('lists the text itself first', () => {
     expect(listInflections('eggs')[0]).toBe('eggs');
   });
 
-  it.each(SINGULAR_PLURAL_PAIRS)('derives from %p its plural %p', (singular, plural) => {
+  test.each(SINGULAR_PLURAL_PAIRS)('derives from %p its plural %p', (singular, plural) => {
     expect(listInflections(singular)).toContain(plural);
   });
 
-  it.each(SINGULAR_PLURAL_PAIRS)('derives %p from its plural %p', (singular, plural) => {
+  test.each(SINGULAR_PLURAL_PAIRS)('derives %p from its plural %p', (singular, plural) => {
     expect(listInflections(plural)).toContain(singular);
   });
 
-  it('keeps a final e that is not part of a plural suffix', () => {
+  test('keeps a final e that is not part of a plural suffix', () => {
     expect(listInflections('pine')).not.toContain('pin');
   });
 });

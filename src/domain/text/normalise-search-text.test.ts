@@ -1,7 +1,7 @@
 import { normaliseSearchText } from './normalise-search-text';
 
 describe('normaliseSearchText', () => {
-  it.each([
+  test.each([
     ['Crème Fraîche', 'creme fraiche'],
     ['Goat’s cheese', 'goats cheese'],
     ['Self-raising', 'self raising'],
