@@ -69,8 +69,27 @@ export async function renderRecipe(record: RecipeRecord, options: RenderOptions 
   return app;
 }
 
+/** Renders the app with `record` stored, and opens it in the editor. */
+export async function renderEditor(record: RecipeRecord) {
+  const app = await renderRecipe(record);
+  await pressButton('Edit');
+  return app;
+}
+
+/** Renders the app, with an empty library by default, and opens the editor for a new recipe. */
+export async function renderNewRecipe(options: RenderOptions = {}) {
+  const app = await renderApp({ recipes: [], ...options });
+  await pressButton('New recipe');
+  return app;
+}
+
 export function selectOption(name: string | RegExp) {
   return pressByRole('radio', name);
+}
+
+export async function runAccessibilityAction(name: string | RegExp, actionName: string) {
+  await fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceTime();
 }
 
 export function failNextCall(port, methodName: string) {

@@ -1,7 +1,7 @@
 import { buildHeading, buildIngredient, buildRecord, buildStep } from '@dev/recipe-builders';
 import { generateRecipes } from '@dev/sample-library';
 import { createMemoryDocuments } from '@dev/stand-ins/memory-documents';
-import { openRecipe, pressButton, renderApp } from '@dev/testing/render-app';
+import { listStoredRecords, openRecipe, pressButton, renderApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 test('acceptance 7: New recipe opens Upgrade for a free user with 5 recipes', async () => {
@@ -59,8 +59,7 @@ test('acceptance 9: a sent recipe previews and imports on a second device with e
   expect(screen.getByText('6 rows')).toBeVisible();
   await pressButton('Import');
 
-  const [, json] = [...recipient.storage.entries].find(([key]) => key.startsWith('recipe:'));
-  const imported = JSON.parse(json);
+  const [imported] = listStoredRecords(recipient.storage);
   expect(imported).toMatchObject({ recipe: details, rows });
   expect(recipient.photoStorage.files.get(imported.recipe.photoUri)).toBe(photoBase64);
 });

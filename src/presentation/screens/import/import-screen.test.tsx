@@ -2,7 +2,14 @@ import { buildIngredient, buildRecord, buildStep } from '@dev/recipe-builders';
 import { createLibraryEntries, generateRecipes } from '@dev/sample-library';
 import { createMemoryDocuments } from '@dev/stand-ins/memory-documents';
 import { createMemoryStorage } from '@dev/stand-ins/memory-storage';
-import { advanceTime, fillField, pressButton, renderApp } from '@dev/testing/render-app';
+import {
+  advanceTime,
+  failNextCall,
+  fillField,
+  listStoredRecords,
+  pressButton,
+  renderApp,
+} from '@dev/testing/render-app';
 import { act, screen } from '@testing-library/react-native';
 
 import { MAX_FILE_BYTES, serialiseRecipeFile } from '@/domain/sharing/recipe-file';
@@ -23,10 +30,6 @@ async function pickFile(text = FILE_TEXT, recipes = []) {
   return app;
 }
 
-function countStoredRecipes(storage) {
-  return [...storage.entries.keys()].filter((key) => key.startsWith('recipe:')).length;
-}
-
 describe('picking a file', () => {
   test('previews the title and row count without storing anything', async () => {
     const { storage } = await pickFile();
@@ -34,7 +37,7 @@ describe('picking a file', () => {
     expect(screen.getByRole('heading', { name: 'Yuzu Curd' })).toBeVisible();
     expect(screen.getByText('3 rows')).toBeVisible();
     expect(screen.getByText('2 ingredients, 1 step')).toBeVisible();
-    expect(countStoredRecipes(storage)).toBe(0);
+    expect(listStoredRecords(storage)).toHaveLength(0);
   });
 
   test('stays on the list when the picker is cancelled', async () => {
@@ -47,7 +50,7 @@ describe('picking a file', () => {
 
   test('reports a picker that fails', async () => {
     const { documents } = await renderApp();
-    jest.spyOn(documents, 'pickFile').mockRejectedValue(new Error('No activity'));
+    failNextCall(documents, 'pickFile');
 
     await pressButton('Import a recipe');
 
@@ -102,7 +105,7 @@ describe('importing', () => {
     await pressButton('Import');
     await advanceTime(3000);
 
-    expect(countStoredRecipes(storage)).toBe(1);
+    expect(listStoredRecords(storage)).toHaveLength(1);
   });
 
   test.each([
@@ -110,12 +113,12 @@ describe('importing', () => {
     ['photoStorage', 'savePhoto'],
   ])('stores nothing and shows an error when %s.%s fails', async (port, method) => {
     const app = await pickFile();
-    jest.spyOn(app[port], method).mockRejectedValue(new Error('Disk full'));
+    failNextCall(app[port], method);
 
     await pressButton('Import');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn't be saved/);
-    expect([countStoredRecipes(app.storage), app.photoStorage.files.size]).toEqual([0, 0]);
+    expect([listStoredRecords(app.storage).length, app.photoStorage.files.size]).toEqual([0, 0]);
   });
 
   test('keeps the preview when Upgrade is closed at the free limit', async () => {
@@ -125,7 +128,7 @@ describe('importing', () => {
     await pressButton('Close');
 
     expect(screen.getByText(/importing this one needs Plus/)).toBeVisible();
-    expect(countStoredRecipes(storage)).toBe(5);
+    expect(listStoredRecords(storage)).toHaveLength(5);
   });
 
   test('continues after a purchase at the free limit', async () => {
@@ -136,7 +139,7 @@ describe('importing', () => {
     await pressButton('Continue');
 
     expect(screen.getByRole('button', { name: '3 Yuzu' })).toBeOnTheScreen();
-    expect(countStoredRecipes(storage)).toBe(6);
+    expect(listStoredRecords(storage)).toHaveLength(6);
   });
 });
 

@@ -6,30 +6,23 @@ import {
   listStoredRecords,
   openRecipe,
   pressButton,
-  renderApp,
+  renderEditor,
+  renderNewRecipe,
 } from '@dev/testing/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 const SOUP = buildRecord({ title: 'Soup' }, [buildStep('Simmer.')]);
 
-async function editSoup() {
-  const app = await renderApp({ recipes: [SOUP] });
-  await openRecipe('Soup');
-  await pressButton('Edit');
-  return app;
-}
-
 async function restartWithSoupDraft() {
-  const app = await editSoup();
+  const app = await renderEditor(SOUP);
   await fillField('Title', 'Leek Soup');
   await app.restartApp();
   return app;
 }
 
 async function restartWithNewDraft(recipes = [SOUP]) {
-  const app = await renderApp({ recipes });
-  await pressButton('New recipe');
+  const app = await renderNewRecipe({ recipes });
   await fillField('Title', 'Toast');
   await app.restartApp();
   return app;
@@ -61,7 +54,7 @@ test('a restored draft saves over its recipe', async () => {
 });
 
 test('invalid input is restored as typed', async () => {
-  const { restartApp } = await editSoup();
+  const { restartApp } = await renderEditor(SOUP);
   await fillField('Servings or yield', '1/0');
 
   await restartApp();
@@ -71,7 +64,7 @@ test('invalid input is restored as typed', async () => {
 });
 
 test('deleting a row is kept in the draft', async () => {
-  const { restartApp } = await editSoup();
+  const { restartApp } = await renderEditor(SOUP);
   await pressButton('Step 1, Simmer.');
   await pressButton('Delete step');
 
@@ -84,7 +77,7 @@ test('deleting a row is kept in the draft', async () => {
 test('leaving the foreground stores the draft without waiting for a pause in typing', async () => {
   const addEventListener = jest.spyOn(AppState, 'addEventListener');
   addEventListener.mockClear();
-  const { restartApp } = await editSoup();
+  const { restartApp } = await renderEditor(SOUP);
   await fireEvent.changeText(screen.getByLabelText('Title'), 'Leek Soup');
 
   await act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
@@ -94,7 +87,7 @@ test('leaving the foreground stores the draft without waiting for a pause in typ
 });
 
 test('an unchanged editor leaves no draft', async () => {
-  const { restartApp } = await editSoup();
+  const { restartApp } = await renderEditor(SOUP);
   await fillField('Title', 'Leek Soup');
   await fillField('Title', 'Soup');
 
@@ -160,7 +153,7 @@ test('saving at the free limit continues after the upgrade', async () => {
 });
 
 test('a failed draft write is shown in the editor', async () => {
-  const { storage } = await editSoup();
+  const { storage } = await renderEditor(SOUP);
   failNextCall(storage, 'setItem');
 
   await fillField('Title', 'Leek Soup');

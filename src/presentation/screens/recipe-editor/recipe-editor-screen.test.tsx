@@ -5,8 +5,8 @@ import {
   fillField,
   listStoredRecords,
   pressButton,
-  renderApp,
-  renderRecipe,
+  renderEditor,
+  renderNewRecipe,
   selectOption,
 } from '@dev/testing/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -14,21 +14,9 @@ import { BackHandler } from 'react-native';
 
 const SOUP = buildRecord({ title: 'Soup' }, [buildIngredient(200, 'g', 'Leeks'), buildStep('Simmer.')]);
 
-async function editRecipe(record = SOUP) {
-  const app = await renderRecipe(record);
-  await pressButton('Edit');
-  return app;
-}
-
-async function startRecipe(options = {}) {
-  const app = await renderApp({ recipes: [], ...options });
-  await pressButton('New recipe');
-  return app;
-}
-
 describe('saving', () => {
   test('a new recipe stores every detail', async () => {
-    const { storage } = await startRecipe();
+    const { storage } = await renderNewRecipe();
     await fillField('Title', ' Muffins ');
     await fillField('Tagline', 'Best warm');
     await fillField('Servings or yield', '12');
@@ -50,13 +38,13 @@ describe('saving', () => {
   });
 
   test('a new recipe starts in the default unit system', async () => {
-    await startRecipe({ settings: { defaultUnitSystem: 'uk' } });
+    await renderNewRecipe({ settings: { defaultUnitSystem: 'uk' } });
 
     expect(screen.getByRole('radio', { name: 'UK' })).toBeChecked();
   });
 
   test('Recipe View replaces the editor of a new recipe', async () => {
-    await startRecipe();
+    await renderNewRecipe();
     await fillField('Title', 'Toast');
     await pressButton('Save');
 
@@ -66,7 +54,7 @@ describe('saving', () => {
   });
 
   test('saving an edit returns to the updated Recipe View', async () => {
-    await editRecipe();
+    await renderEditor(SOUP);
     await fillField('Title', 'Leek Soup');
 
     await pressButton('Save');
@@ -75,7 +63,7 @@ describe('saving', () => {
   });
 
   test('a double tap on Save stores one recipe', async () => {
-    const { storage } = await startRecipe();
+    const { storage } = await renderNewRecipe();
     await fillField('Title', 'Toast');
     const { setItem } = storage;
     storage.setItem = (key, value) => new Promise((resolve) => setTimeout(() => resolve(setItem(key, value)), 100));
@@ -89,7 +77,7 @@ describe('saving', () => {
   });
 
   test('a failed save shows the error and keeps the typed text', async () => {
-    const { storage } = await editRecipe();
+    const { storage } = await renderEditor(SOUP);
     await fillField('Title', 'Leek Soup');
     failNextCall(storage, 'setItem');
 
@@ -100,7 +88,7 @@ describe('saving', () => {
   });
 
   test('an unchanged yield keeps its exact value', async () => {
-    const { storage } = await editRecipe(buildRecord({ servings: 10.5812 }));
+    const { storage } = await renderEditor(buildRecord({ servings: 10.5812 }));
 
     await pressButton('Save');
 
@@ -108,7 +96,7 @@ describe('saving', () => {
   });
 
   test('switching the unit system changes no amount', async () => {
-    await editRecipe(buildRecord({ unitSystem: 'us' }, [buildIngredient(1, 'us_pint', 'Stock')]));
+    await renderEditor(buildRecord({ unitSystem: 'us' }, [buildIngredient(1, 'us_pint', 'Stock')]));
 
     await selectOption('UK');
     await pressButton('Save');
@@ -126,7 +114,7 @@ describe('validation', () => {
     ['Servings or yield', 'Enter a number from 1 to 1,000.', '1001'],
     ['Servings or yield', 'Enter a number.', ''],
   ])('%s blocks Save with "%s"', async (label, expectedMessage, text) => {
-    const { storage } = await editRecipe();
+    const { storage } = await renderEditor(SOUP);
     await fillField(label, text);
 
     await pressButton('Save');
@@ -136,7 +124,7 @@ describe('validation', () => {
   });
 
   test('text past a limit is kept whole and reported before Save', async () => {
-    await editRecipe();
+    await renderEditor(SOUP);
 
     await fillField('Title', 'a'.repeat(105));
     await advanceTime(1000);
@@ -146,7 +134,7 @@ describe('validation', () => {
   });
 
   test('correcting a field removes its error', async () => {
-    await startRecipe();
+    await renderNewRecipe();
     await pressButton('Save');
 
     await fillField('Title', 'Toast');
@@ -165,7 +153,7 @@ describe('Android Back', () => {
   }
 
   test('asks before discarding changes', async () => {
-    await editRecipe();
+    await renderEditor(SOUP);
     await fillField('Title', 'Leek Soup');
 
     await pressAndroidBack();
@@ -174,7 +162,7 @@ describe('Android Back', () => {
   });
 
   test('closes the Ingredient Picker and stays in the editor', async () => {
-    await editRecipe();
+    await renderEditor(SOUP);
     await pressButton('Add ingredient');
 
     await pressAndroidBack();
@@ -185,7 +173,7 @@ describe('Android Back', () => {
 
 describe('leaving', () => {
   test('Cancel leaves an unchanged recipe without asking', async () => {
-    await editRecipe();
+    await renderEditor(SOUP);
 
     await pressButton('Cancel');
 
@@ -193,7 +181,7 @@ describe('leaving', () => {
   });
 
   test('Keep editing returns to the typed text', async () => {
-    await editRecipe();
+    await renderEditor(SOUP);
     await fillField('Title', 'Leek Soup');
 
     await pressButton('Cancel');
@@ -203,7 +191,7 @@ describe('leaving', () => {
   });
 
   test('Discard returns to the unchanged recipe', async () => {
-    await editRecipe();
+    await renderEditor(SOUP);
     await pressButton('200 g Leeks');
     await pressButton('Delete ingredient');
 
@@ -215,7 +203,7 @@ describe('leaving', () => {
   });
 
   test('an Import opened on top leaves the typed text in the editor', async () => {
-    const { documents } = await editRecipe();
+    const { documents } = await renderEditor(SOUP);
     await fillField('Title', 'Leek Soup');
 
     await act(() => documents.openFile('not a recipe'));

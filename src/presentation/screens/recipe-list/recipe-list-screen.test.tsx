@@ -1,8 +1,8 @@
 import { buildRecord } from '@dev/recipe-builders';
 import { generateRecipes } from '@dev/sample-library';
-import { advanceTime, failNextCall, fillField, pressButton, renderApp } from '@dev/testing/render-app';
+import { failNextCall, fillField, pressButton, renderApp, runAccessibilityAction } from '@dev/testing/render-app';
 import { createTestDependencies } from '@dev/testing/test-dependencies';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const SOUP = buildRecord({ title: 'Soup' });
 
@@ -43,10 +43,7 @@ test('the empty state restores the examples', async () => {
 
 test('the delete accessibility action asks for confirmation', async () => {
   await renderApp({ recipes: [SOUP] });
-  await fireEvent(screen.getByRole('button', { name: /^Soup,/ }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
-  await advanceTime();
+  await runAccessibilityAction(/^Soup,/, 'delete');
   expect(screen.getByText('Delete this recipe?')).toBeOnTheScreen();
 });
 

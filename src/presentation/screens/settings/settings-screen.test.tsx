@@ -2,7 +2,7 @@ import { buildIngredient, buildRecord } from '@dev/recipe-builders';
 import { generateRecipes } from '@dev/sample-library';
 import { createFakeBilling } from '@dev/stand-ins/fake-billing';
 import { createMemoryStorage } from '@dev/stand-ins/memory-storage';
-import { openRecipe, pressButton, pressByRole, renderApp } from '@dev/testing/render-app';
+import { failNextCall, openRecipe, pressButton, pressByRole, renderApp, selectOption } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { version: '4.5.6' } } }));
@@ -17,7 +17,7 @@ describe('preferences', () => {
   test('the theme applies at once', async () => {
     const { setNativeTheme } = await openSettings();
 
-    await pressByRole('radio', 'Dark');
+    await selectOption('Dark');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F1F5FB' });
     expect(setNativeTheme).toHaveBeenLastCalledWith('dark');
@@ -55,8 +55,8 @@ describe('preferences', () => {
 
   test('every preference survives a restart', async () => {
     const { restartApp } = await openSettings();
-    await pressByRole('radio', 'Light');
-    await pressByRole('radio', 'US');
+    await selectOption('Light');
+    await selectOption('US');
     await pressByRole('switch', 'Show fractions');
 
     await restartApp();
@@ -69,9 +69,9 @@ describe('preferences', () => {
 
   test('a failed write shows an error and keeps the previous value', async () => {
     const { storage } = await openSettings();
-    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    failNextCall(storage, 'setItem');
 
-    await pressByRole('radio', 'Dark');
+    await selectOption('Dark');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn't be saved/);
     expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();

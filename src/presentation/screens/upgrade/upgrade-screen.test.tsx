@@ -1,6 +1,6 @@
 import { generateRecipes } from '@dev/sample-library';
 import { createFakeBilling } from '@dev/stand-ins/fake-billing';
-import { advanceTime, pressButton, renderApp } from '@dev/testing/render-app';
+import { advanceTime, failNextCall, pressButton, renderApp } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { BILLING_TIMEOUT_MS } from '@/application/entitlement/billing-request';
@@ -116,7 +116,7 @@ test('says when there is nothing to restore', async () => {
 
 test('unlocks Plus with a warning when the purchase cannot be written', async () => {
   const { storage } = await openUpgradeAtLimit();
-  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  failNextCall(storage, 'setItem');
 
   await pressButton('Buy Plus');
 

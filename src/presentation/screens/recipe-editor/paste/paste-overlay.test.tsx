@@ -1,4 +1,4 @@
-import { fillField, listStoredRecords, pressButton, renderApp, selectOption } from '@dev/testing/render-app';
+import { fillField, listStoredRecords, pressButton, renderNewRecipe, selectOption } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
@@ -7,19 +7,13 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 const RECIPE_TEXT = 'Chowder\nServes 6\n\nIngredients\n2 cups corn\n1 pint milk\n\nDirections\nSimmer until thick.';
 const UNCLEAR_TEXT = RECIPE_TEXT.replace('2 cups', '1/0 cups');
 
-async function startRecipe() {
-  const app = await renderApp({ recipes: [] });
-  await pressButton('New recipe');
-  return app;
-}
-
 async function enterRecipeText(text) {
   await pressButton('Paste a recipe');
   await fillField('Recipe text', text);
 }
 
-async function startRecipeWithStep() {
-  await startRecipe();
+async function renderNewRecipeWithStep() {
+  await renderNewRecipe();
   await pressButton('Add step');
   await fillField('Step', 'Warm the bowls.');
   await pressButton('Done');
@@ -27,7 +21,7 @@ async function startRecipeWithStep() {
 
 test('Paste fills the field from the clipboard', async () => {
   jest.mocked(getStringAsync).mockResolvedValue(RECIPE_TEXT);
-  await startRecipe();
+  await renderNewRecipe();
   await pressButton('Paste a recipe');
 
   await pressButton('Paste');
@@ -37,7 +31,7 @@ test('Paste fills the field from the clipboard', async () => {
 
 test('an empty clipboard is reported', async () => {
   jest.mocked(getStringAsync).mockResolvedValue('');
-  await startRecipe();
+  await renderNewRecipe();
   await pressButton('Paste a recipe');
 
   await pressButton('Paste');
@@ -46,7 +40,7 @@ test('an empty clipboard is reported', async () => {
 });
 
 test('the summary shows the title, yield and row counts', async () => {
-  await startRecipe();
+  await renderNewRecipe();
 
   await enterRecipeText(RECIPE_TEXT);
 
@@ -54,7 +48,7 @@ test('the summary shows the title, yield and row counts', async () => {
 });
 
 test('the inferred unit system is selected', async () => {
-  await startRecipe();
+  await renderNewRecipe();
 
   await enterRecipeText(RECIPE_TEXT);
 
@@ -62,7 +56,7 @@ test('the inferred unit system is selected', async () => {
 });
 
 test('the pasted text is saved as a recipe', async () => {
-  const { storage } = await startRecipe();
+  const { storage } = await renderNewRecipe();
   await enterRecipeText(RECIPE_TEXT);
 
   await pressButton('Continue');
@@ -75,7 +69,7 @@ test('the pasted text is saved as a recipe', async () => {
 });
 
 test('choosing UK reads a pint as a UK pint', async () => {
-  const { storage } = await startRecipe();
+  const { storage } = await renderNewRecipe();
   await enterRecipeText(RECIPE_TEXT);
 
   await selectOption('UK');
@@ -86,7 +80,7 @@ test('choosing UK reads a pint as a UK pint', async () => {
 });
 
 test('an unclear line is kept as typed and marked in the editor', async () => {
-  await startRecipe();
+  await renderNewRecipe();
   await enterRecipeText(UNCLEAR_TEXT);
 
   await pressButton('Continue');
@@ -96,7 +90,7 @@ test('an unclear line is kept as typed and marked in the editor', async () => {
 });
 
 test('opening a marked row removes its mark', async () => {
-  await startRecipe();
+  await renderNewRecipe();
   await enterRecipeText(UNCLEAR_TEXT);
   await pressButton('Continue');
 
@@ -106,7 +100,7 @@ test('opening a marked row removes its mark', async () => {
 });
 
 test('text over 50,000 characters is refused', async () => {
-  await startRecipe();
+  await renderNewRecipe();
 
   await enterRecipeText('a'.repeat(50_001));
 
@@ -115,7 +109,7 @@ test('text over 50,000 characters is refused', async () => {
 });
 
 test('closing and reopening keeps the text', async () => {
-  await startRecipe();
+  await renderNewRecipe();
   await enterRecipeText('Chowder');
 
   await pressButton('Close');
@@ -125,7 +119,7 @@ test('closing and reopening keeps the text', async () => {
 });
 
 test('a typed title is kept', async () => {
-  await startRecipe();
+  await renderNewRecipe();
   await fillField('Title', 'Friday Soup');
   await enterRecipeText(RECIPE_TEXT);
 
@@ -135,7 +129,7 @@ test('a typed title is kept', async () => {
 });
 
 test('Add to recipe appends to the typed rows', async () => {
-  await startRecipeWithStep();
+  await renderNewRecipeWithStep();
   await enterRecipeText(RECIPE_TEXT);
 
   await pressButton('Add to recipe');
@@ -145,7 +139,7 @@ test('Add to recipe appends to the typed rows', async () => {
 });
 
 test('Replace recipe removes the typed rows after a confirmation', async () => {
-  await startRecipeWithStep();
+  await renderNewRecipeWithStep();
   await enterRecipeText(RECIPE_TEXT);
 
   await pressButton('Replace recipe');
@@ -155,7 +149,7 @@ test('Replace recipe removes the typed rows after a confirmation', async () => {
 });
 
 test('Cancel asks before discarding a pasted recipe', async () => {
-  await startRecipe();
+  await renderNewRecipe();
   await enterRecipeText(RECIPE_TEXT);
   await pressButton('Continue');
 
@@ -165,7 +159,7 @@ test('Cancel asks before discarding a pasted recipe', async () => {
 });
 
 test('a pasted recipe is kept as a draft', async () => {
-  const { restartApp } = await startRecipe();
+  const { restartApp } = await renderNewRecipe();
   await enterRecipeText(RECIPE_TEXT);
   await pressButton('Continue');
 

@@ -4,7 +4,7 @@ import {
   fillField,
   listStoredRecords,
   pressButton,
-  renderRecipe,
+  renderEditor,
   selectOption,
 } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -13,8 +13,7 @@ const SOUP = buildRecord({ unitSystem: 'us' }, [buildIngredient(2, 'count', 'Lee
 
 /** Returns a function that saves the recipe and resolves to its last stored row. */
 async function editSoup() {
-  const { storage } = await renderRecipe(SOUP);
-  await pressButton('Edit');
+  const { storage } = await renderEditor(SOUP);
   return async () => {
     await pressButton('Save');
     return listStoredRecords(storage)[0].rows.at(-1);

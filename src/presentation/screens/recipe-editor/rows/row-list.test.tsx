@@ -1,6 +1,13 @@
 import { buildHeading, buildIngredient, buildRecord, buildStep } from '@dev/recipe-builders';
 import { generateIngredients } from '@dev/sample-library';
-import { advanceTime, fillField, listStoredRecords, pressButton, renderRecipe } from '@dev/testing/render-app';
+import {
+  advanceTime,
+  fillField,
+  listStoredRecords,
+  pressButton,
+  renderEditor,
+  runAccessibilityAction,
+} from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CardSegment } from '@/presentation/components/card-segment';
@@ -15,17 +22,11 @@ const ROUNDED_EGGS = buildIngredient(2.5, 'count', 'Eggs', { unrounded: { quanti
 
 /** Returns a function that saves the recipe and resolves to its stored rows. */
 async function editRows(rows) {
-  const { storage } = await renderRecipe(buildRecord({}, rows));
-  await pressButton('Edit');
+  const { storage } = await renderEditor(buildRecord({}, rows));
   return async () => {
     await pressButton('Save');
     return listStoredRecords(storage)[0].rows;
   };
-}
-
-async function runAccessibilityAction(name, actionName) {
-  await fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime();
 }
 
 describe('amounts', () => {

@@ -1,14 +1,12 @@
 import { buildIngredient, buildRecord } from '@dev/recipe-builders';
-import { advanceTime, openRecipe, pressButton, renderApp } from '@dev/testing/render-app';
+import { advanceTime, failNextCall, pressButton, renderRecipe } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 const BREAD = buildRecord({ title: 'Bread', photoUri: 'photos/missing.jpg' }, [buildIngredient(200, 'g', 'Flour')]);
 const PRINT_DURATION_MS = 5000;
 
-async function openBread(options) {
-  const app = await renderApp({ recipes: [BREAD], hasPlus: true, ...options });
-  await openRecipe('Bread');
-  return app;
+function openBread(options) {
+  return renderRecipe(BREAD, { hasPlus: true, ...options });
 }
 
 async function selectShareOption(name) {
@@ -122,7 +120,7 @@ describe('with Plus', () => {
     ['shareFile', /Sharing didn't open/],
   ])('a failure of %s shows in the sheet', async (method, expectedMessage) => {
     const { documents } = await openBread();
-    jest.spyOn(documents, method).mockRejectedValue(new Error('System failure'));
+    failNextCall(documents, method);
 
     await selectShareOption('PDF');
 
@@ -131,7 +129,7 @@ describe('with Plus', () => {
 
   test('a failed export can be retried', async () => {
     const { documents } = await openBread();
-    jest.spyOn(documents, 'createPdfFile').mockRejectedValueOnce(new Error('Disk full'));
+    failNextCall(documents, 'createPdfFile');
     await selectShareOption('PDF');
 
     await pressButton('PDF');
@@ -173,7 +171,7 @@ describe('without Plus', () => {
 
   test('the sheet reopens with the error when the continued export fails', async () => {
     const { documents } = await openBread({ hasPlus: false });
-    jest.spyOn(documents, 'createPdfFile').mockRejectedValue(new Error('Disk full'));
+    failNextCall(documents, 'createPdfFile');
     await selectShareOption('PDF');
 
     await pressButton('Buy Plus');
