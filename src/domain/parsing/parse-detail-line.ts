@@ -1,6 +1,6 @@
 import { MAX_SERVINGS, MAX_YIELD_LABEL_LENGTH, MIN_SERVINGS } from '../recipes/limits';
 import { removeBullet } from './clean-line';
-import { parsePastedQuantity } from './read-measured-amount';
+import { parsePastedQuantity } from './parse-pasted-quantity';
 import { replaceNumberWords } from './replace-number-words';
 import { APPROXIMATION, createAlternation, DIGIT, QUANTITY } from './vocabulary';
 

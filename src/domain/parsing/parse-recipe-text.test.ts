@@ -1,7 +1,7 @@
+import { joinLines, listRows, PARSE_OPTIONS, parseText } from '@dev/testing/recipe-text';
+
 import { MAX_ROW_COUNT, MAX_ROW_TEXT_LENGTH } from '../recipes/limits';
 import { MAX_RECIPE_TEXT_LENGTH, parseRecipeText } from './parse-recipe-text';
-
-const OPTIONS = { unitSystem: null, defaultUnitSystem: 'metric' };
 
 const CRUMBLE = `Plum crumble
 
@@ -23,10 +23,6 @@ Method
 1. Heat the oven to 190°C and put the plums in a dish with the
 water.
 2. Scatter over the topping and bake.`;
-
-const parseText = (text, options = {}) => parseRecipeText(text, { ...OPTIONS, ...options }).value;
-const listRows = (text) => parseText(text).rows.map((row) => `${row.kind}: ${row.name ?? row.text}`);
-const joinLines = (...lines) => lines.join('\n');
 
 describe('a whole recipe', () => {
   test('reads the title, tagline, yield and system', () => {
@@ -136,92 +132,6 @@ describe('yield and times', () => {
   });
 });
 
-describe('layout', () => {
-  test('separates ingredients from steps with no labels or markers', () => {
-    expect(listRows(joinLines('Pancakes', '2 eggs', 'salt', 'Whisk everything', 'Ladle into a pan'))).toEqual([
-      'ingredient: eggs',
-      'ingredient: salt',
-      'step: Whisk everything',
-      'step: Ladle into a pan',
-    ]);
-  });
-
-  test('reads a second ingredient list among the steps', () => {
-    expect(listRows(joinLines('Method', 'Bake the cake.', 'ICING', '100g icing sugar', 'Spread it on.'))).toEqual([
-      'step: Bake the cake.',
-      'heading: ICING',
-      'ingredient: icing sugar',
-      'step: Spread it on.',
-    ]);
-  });
-
-  test('reads a list on the line of its label', () => {
-    expect(listRows('Ingredients: 2 eggs, beaten, 10g butter\nMethod: 1. Melt it. 2. Stir.')).toEqual([
-      'ingredient: eggs',
-      'ingredient: butter',
-      'step: Melt it.',
-      'step: Stir.',
-    ]);
-  });
-
-  test('does not read a list number as an amount', () => {
-    const { rows } = parseText('Ingredients\n1. 3 onions\n2. Salt');
-    expect(rows.map((row) => row.quantity)).toEqual([3, null]);
-  });
-
-  test('joins a number, unit and food from separate lines', () => {
-    expect(parseText('Ingredients\n2\ncups\nflour').rows).toMatchObject([
-      { quantity: 2, unit: 'us_cup', name: 'flour' },
-    ]);
-  });
-
-  test('does not make a heading of the last ingredient before numbered steps', () => {
-    expect(listRows('Ingredients\nBread\nButter\n1. Toast it')).toEqual([
-      'ingredient: Bread',
-      'ingredient: Butter',
-      'step: Toast it',
-    ]);
-  });
-
-  test('ends a nested group where its indentation ends', () => {
-    expect(listRows('Ingredients\n- Spices:\n  - 1 tsp mace\n- 2 eggs')).toEqual([
-      'heading: Spices',
-      'ingredient: mace',
-      'heading: Other ingredients',
-      'ingredient: eggs',
-    ]);
-  });
-
-  test('joins a step that wraps before a number or a capital', () => {
-    const lines = [
-      'Add the beans and let them simmer a further',
-      '20 minutes, then stir in all of the grated',
-      'Parmesan.',
-    ];
-    expect(listRows(`Method\n1. ${joinLines(...lines)}`)).toEqual([`step: ${lines.join(' ')}`]);
-  });
-
-  test('keeps lower-case steps apart', () => {
-    expect(listRows('Method\nmelt the butter and the syrup in a big pan\nstir in the oats.')).toHaveLength(2);
-  });
-
-  test('moves equipment after the method', () => {
-    expect(listRows('Equipment\n2 bowls\nIngredients\n2 eggs\nMethod\nBeat.')).toEqual([
-      'ingredient: eggs',
-      'step: Beat.',
-      'heading: Equipment',
-      'step: 2 bowls',
-    ]);
-  });
-
-  test("gathers a web page's controls in one row for review", () => {
-    expect(parseText('Fudge\nJump to Recipe\nIngredients 1x2x3x\n2 eggs').rows.at(-1)).toMatchObject({
-      text: 'Jump to Recipe · 1x2x3x',
-      needsReview: true,
-    });
-  });
-});
-
 describe('ingredient rows', () => {
   const parseRow = (line) => parseText(joinLines('Ingredients', line, 'Method', 'Mix.')).rows[0];
 
@@ -295,7 +205,7 @@ describe('limits', () => {
     ['too-many-rows', '2 eggs\n'.repeat(MAX_ROW_COUNT + 1)],
     ['too-many-rows', '1. Stir.\n'.repeat(MAX_ROW_COUNT + 1)],
   ])('fails with %s', (error, text) => {
-    expect(parseRecipeText(text, OPTIONS)).toEqual({ ok: false, error });
+    expect(parseRecipeText(text, PARSE_OPTIONS)).toEqual({ ok: false, error });
   });
 
   test('splits an overlong step between sentences', () => {

@@ -1,7 +1,8 @@
 import { type Amount, createAmount, type NumericAmount } from '../quantities/amount';
 import { UNITS, type UnitSystem } from '../quantities/units';
 import { LineReader } from './line-reader';
-import { parsePastedQuantity, readMeasuredAmount } from './read-measured-amount';
+import { parsePastedQuantity } from './parse-pasted-quantity';
+import { readMeasuredAmount } from './read-measured-amount';
 import { readPortion } from './read-portion';
 import { replaceNumberWords, startsWithNumericName } from './replace-number-words';
 import {

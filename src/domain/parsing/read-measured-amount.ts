@@ -1,9 +1,9 @@
-import { createAmount, mapRange, type NumericAmount, type QuantityRange } from '../quantities/amount';
+import { createAmount, mapRange, type NumericAmount } from '../quantities/amount';
 import { convertToUnit, convertValue } from '../quantities/convert-amount';
-import { parseQuantityField } from '../quantities/parse-quantity-field';
 import { isWithinTolerance } from '../quantities/rounding';
 import type { UnitCode, UnitSystem } from '../quantities/units';
 import { LineReader } from './line-reader';
+import { parsePastedQuantity } from './parse-pasted-quantity';
 import { findUnitEquivalent } from './unit-words';
 import { APPROXIMATION, DIGIT, FILL_WORD } from './vocabulary';
 
@@ -35,16 +35,6 @@ const QUALIFIERS = `(?:(?:${APPROXIMATION}|${FILL_WORD}|a(?= )) ?)*`;
 const SECOND_AMOUNT_SEPARATOR_PATTERN = new RegExp(String.raw`^(?:[/|=,;–-]|or\b)? ?${QUALIFIERS}`, 'i');
 const STICKS_PATTERN = new RegExp(String.raw`^${DIGIT}(?:${DIGIT}|[ ./-])*sticks?\b`, 'i');
 const SLASHED_NUMBER_PATTERN = new RegExp(`^/${DIGIT}+(?= )`);
-
-/** Parses a number or range from a pasted line, where "1,000" is one thousand. Returns null when it is invalid. */
-export function parsePastedQuantity(text: string): QuantityRange | null {
-  // "11/2" is usually "1 1/2" with its space lost.
-  if (/\d\d[/⁄]\d(?!\d)/.test(text)) return null;
-  const result = parseQuantityField(text.replace(/\b([1-9]\d{0,2}),(?=\d{3}\b)/g, '$1').replace(/ or /i, ' to '));
-  if (!result.ok || result.value.quantity === null) return null;
-  const { quantity, quantityMax } = result.value;
-  return quantityMax === undefined ? { quantity } : { quantity, quantityMax };
-}
 
 function readSingleAmount(reader: LineReader, unitSystem: UnitSystem): NumericAmount | null {
   return reader.tryRead(() => {
