@@ -54,7 +54,7 @@ test.each([
   expect(storage.entries.get('draft:first')).toBe(json);
 });
 
-test('a failed delete keeps the draft on offer', async () => {
+test('a failed delete keeps the draft in recoveredDrafts', async () => {
   const storage = createMemoryStorage({ 'draft:first': serialiseDraft() });
   const store = await loadStore(storage);
   jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('Injected removeItem failure'));

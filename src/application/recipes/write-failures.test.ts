@@ -15,7 +15,7 @@ const OPERATIONS = {
   delete: (state) => state.deleteRecipe('soup'),
 };
 
-function createDevice() {
+function createSeededDependencies() {
   const dependencies = createTestDependencies({ recipes: [ORIGINAL] });
   dependencies.photoStorage.files.set('photos/soup.jpg', 'b2xk');
   return dependencies;
@@ -46,12 +46,12 @@ describe.each([
   ['import', 'setItem'],
   ['delete', 'removeItem'],
 ])('%s with a failing %s', (operationName, methodName) => {
-  let device, store, result;
+  let dependencies, store, result;
 
   beforeEach(async () => {
-    device = createDevice();
-    store = await launchRecipeStore(device);
-    injectFailure(device, methodName);
+    dependencies = createSeededDependencies();
+    store = await launchRecipeStore(dependencies);
+    injectFailure(dependencies, methodName);
     result = await OPERATIONS[operationName](store.getState());
   });
 
@@ -64,21 +64,21 @@ describe.each([
   });
 
   test('leaves the original recipe after a restart', async () => {
-    expect([...(await launchRecipeStore(device)).getState().recordsById.values()]).toEqual([ORIGINAL]);
+    expect([...(await launchRecipeStore(dependencies)).getState().recordsById.values()]).toEqual([ORIGINAL]);
   });
 
   test('leaves only the original photo', () => {
-    expect([...device.photoStorage.files]).toEqual([['photos/soup.jpg', 'b2xk']]);
+    expect([...dependencies.photoStorage.files]).toEqual([['photos/soup.jpg', 'b2xk']]);
   });
 });
 
 test('a save whose previous photo cannot be deleted is wholly new after a restart', async () => {
-  const device = createDevice();
-  injectFailure(device, 'deletePhoto');
-  await OPERATIONS.save((await launchRecipeStore(device)).getState());
+  const dependencies = createSeededDependencies();
+  injectFailure(dependencies, 'deletePhoto');
+  await OPERATIONS.save((await launchRecipeStore(dependencies)).getState());
 
-  const { recipe } = (await launchRecipeStore(device)).getState().recordsById.get('soup');
-  expect([recipe.servings, device.photoStorage.files.get(recipe.photoUri)]).toEqual([8, NEW_PHOTO.base64]);
+  const { recipe } = (await launchRecipeStore(dependencies)).getState().recordsById.get('soup');
+  expect([recipe.servings, dependencies.photoStorage.files.get(recipe.photoUri)]).toEqual([8, NEW_PHOTO.base64]);
 });
 
 describe.each([
@@ -88,12 +88,12 @@ describe.each([
   ['setItem', 2],
   ['setItem', 3],
 ])('first-launch seeding with a failing %s call number %d', (methodName, callNumber) => {
-  let device, store;
+  let dependencies, store;
 
   beforeEach(async () => {
-    device = createTestDependencies();
-    injectFailure(device, methodName, callNumber);
-    store = await launchRecipeStore(device);
+    dependencies = createTestDependencies();
+    injectFailure(dependencies, methodName, callNumber);
+    store = await launchRecipeStore(dependencies);
   });
 
   test('reports the failure', () => {
@@ -101,7 +101,7 @@ describe.each([
   });
 
   test('has both examples with their photos after a restart', async () => {
-    const records = [...(await launchRecipeStore(device)).getState().recordsById.values()];
-    expect(records.map(({ recipe }) => device.photoStorage.files.has(recipe.photoUri))).toEqual([true, true]);
+    const records = [...(await launchRecipeStore(dependencies)).getState().recordsById.values()];
+    expect(records.map(({ recipe }) => dependencies.photoStorage.files.has(recipe.photoUri))).toEqual([true, true]);
   });
 });

@@ -36,7 +36,7 @@ const fixtureWithReplacedText = fc
 
 const fileText = fc.oneof(fixtureWithReplacedValue, fixtureWithReplacedText, fc.json(), fc.string({ unit: 'binary' }));
 
-test('any text is refused with an error code, or can be stored and sent on', async () => {
+test('any text is refused with an error code, or can be stored and re-exported', async () => {
   const property = fc.asyncProperty(fileText, async (text) => {
     const parsed = parseRecipeFile(text);
     if (!parsed.ok) return typeof parsed.error === 'string';

@@ -116,7 +116,7 @@ describe('densities', () => {
     expect(findFoodById(foodId).densityGPerMl * 236.588).toBeCloseTo(expectedGrams, 0);
   });
 
-  test('are null where volume makes no sense', () => {
+  test('are null for a food that is not measured by volume', () => {
     expect(findFoodById('chicken-breast').densityGPerMl).toBeNull();
   });
 });

@@ -79,7 +79,7 @@ describe('ranking', () => {
     ['chocolate milk', 'Chocolate milk'],
     ['milk chocolate', 'Milk chocolate'],
     ['fillet steak', 'Fillet steak'],
-  ])('answers %p with %p first', (query, expectedName) => {
+  ])('for %p ranks %p first', (query, expectedName) => {
     expect(queryNames(query)[0]).toBe(expectedName);
   });
 

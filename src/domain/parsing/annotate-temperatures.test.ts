@@ -123,7 +123,7 @@ describe('annotateTemperatures', () => {
     expect(getHints('Reduce the oven from 220°C to 180°C')).toEqual(['425°F · gas 7', '350°F · gas 4']);
   });
 
-  test('judges each temperature of a step separately', () => {
+  test('classifies each temperature of a step separately', () => {
     expect(getHints('Roast at 425°F until the centre is 130°F.')).toEqual(['220°C · gas 7', '54°C']);
   });
 

@@ -7,7 +7,7 @@ interface RecipeHeader {
   tagline: string;
   servings: number | null;
   yieldLabel: string;
-  /** The paragraphs that `tagline` has no room for. */
+  /** The paragraphs that do not fit in `tagline`. */
   overflow: string[];
 }
 
@@ -36,7 +36,7 @@ function selectYield(details: RecipeDetail[]): RecipeYield | null {
   return others.find((other) => isImpliedBy(first, other)) ?? first;
 }
 
-/** The tagline takes the opening sentences that fit, and then the times if there is room. */
+/** `tagline` holds the opening sentences, then the times, as far as `MAX_TAGLINE_LENGTH` allows. */
 export function buildRecipeHeader(titleText: string, paragraphs: string[], bodyDetails: RecipeDetail[]): RecipeHeader {
   const { title, titleDetails } = splitTitle(titleText);
   const details = [...titleDetails, ...bodyDetails];
@@ -50,16 +50,12 @@ export function buildRecipeHeader(titleText: string, paragraphs: string[], bodyD
   const summaryEndIndex = findSentenceEndIndex(firstParagraph, MAX_TAGLINE_LENGTH);
   const summary = firstParagraph.slice(0, summaryEndIndex);
   const fullTagline = [summary, detailText].filter(Boolean).join(DETAIL_SEPARATOR);
-  const hasRoomForDetails = fullTagline.length <= MAX_TAGLINE_LENGTH;
-  const overflow = [
-    firstParagraph.slice(summaryEndIndex).trim(),
-    ...otherParagraphs,
-    hasRoomForDetails ? '' : detailText,
-  ];
+  const isWithinLimit = fullTagline.length <= MAX_TAGLINE_LENGTH;
+  const overflow = [firstParagraph.slice(summaryEndIndex).trim(), ...otherParagraphs, isWithinLimit ? '' : detailText];
 
   return {
     title,
-    tagline: hasRoomForDetails ? fullTagline : summary,
+    tagline: isWithinLimit ? fullTagline : summary,
     servings: recipeYield?.servings ?? null,
     yieldLabel: recipeYield?.yieldLabel ?? '',
     overflow: overflow.filter(Boolean),

@@ -44,7 +44,7 @@ export function inferUnitSystem(units: UnitCode[], text: string, defaultUnitSyst
   const metricCount = units.filter((unit) => METRIC_UNITS.has(unit)).length;
   const imperialCount = units.filter((unit) => IMPERIAL_UNITS.has(unit)).length;
   if (metricCount > 0 && metricCount >= imperialCount) return 'metric';
-  // Without a pint or fluid ounce to get wrong, cups settle it.
+  // Cups imply US, unless `units` also has a pint or fluid ounce, whose size depends on the result.
   if (units.includes('us_cup') && !units.some((unit) => /pint|fl_oz/.test(unit))) return 'us';
 
   const dialectScore = scoreDialect(text.toLowerCase());

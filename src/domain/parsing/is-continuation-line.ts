@@ -1,7 +1,7 @@
 import { type Block, joinBlockText, type LineContext } from './block';
 import { endsSentence, isHeading, startsWithNumber, startsWithVerb } from './line-shapes';
 
-/** A shorter line ended because its author ended it. */
+/** A break after a shorter line is treated as intentional, not as word wrapping. */
 const MIN_WRAPPED_LINE_LENGTH = 28;
 
 const LOWER_CASE_START_PATTERN = /^[a-zà-ÿ(]/;

@@ -1,4 +1,4 @@
-// Tests of what a line looks like, apart from its position in the recipe.
+// Predicates on a line's text that do not depend on its section.
 
 import { replaceNumberWords } from './replace-number-words';
 import type { SourceLine } from './split-source-lines';
@@ -16,7 +16,7 @@ const COOKING_VERB = createAlternation(`
   reduce remove repeat return rinse rub saut[eé] season serve set sieve sift simmer soak stir take tip toss transfer
   turn wash whisk first then next finally once when while using in_an?
 `);
-/** Any other verb shows by what follows it: "Brown the meat", but "Brown sugar". */
+/** Any other verb is detected by the next word: "Brown the meat" matches, and "Brown sugar" does not. */
 const INSTRUCTION_START_PATTERN = new RegExp(
   `^(?:${COOKING_VERB}(?:[,.!]|$| (?!of |fry (?:veg|sauce)))|(?!for |all |half )[a-z]+ (?:the|together|until|everything|it|them) )`,
   'i',
@@ -69,7 +69,7 @@ export function isHeading({ text, marker }: SourceLine, nextLine: SourceLine | u
   if (marker !== null || /[,:]/.test(text) || endsSentence(text) || startsWithNumber(text)) return false;
 
   const opensList = (nextLine.marker === 'bullet' || nextLine.marker === 'number') && !/^[a-z]/.test(text);
-  const standsOut = isUpperCase(text) && !isUpperCase(nextLine.text) && text !== 'MSG';
+  const isUpperCaseLabel = isUpperCase(text) && !isUpperCase(nextLine.text) && text !== 'MSG';
   const namesComponent = COMPONENT_PATTERN.test(text) && !/\b(?:for|to|as)\b/i.test(text) && !startsWithVerb(text);
-  return countWords(text) <= MAX_HEADING_WORD_COUNT && (opensList || standsOut || namesComponent);
+  return countWords(text) <= MAX_HEADING_WORD_COUNT && (opensList || isUpperCaseLabel || namesComponent);
 }

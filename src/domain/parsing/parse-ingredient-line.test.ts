@@ -86,7 +86,7 @@ describe('several amounts', () => {
     ['1 lb plums, halved (3 cups)', 1, 'lb', 'plums', 'halved'],
   ]);
 
-  testLines('keeps an amount that says something new', [
+  testLines('keeps a second amount that does not restate the first', [
     ['3 tbsp butter (or 2 tbsp oil)', 3, 'us_tbsp', 'butter', 'or 2 tbsp oil'],
     ['2 lb steaks (8 oz each)', 2, 'lb', 'steaks', '8 oz each'],
     ['1 chicken (1.5kg)', 1, 'count', 'chicken', '1.5kg'],
@@ -162,7 +162,7 @@ describe('name and note', () => {
   });
 });
 
-describe('untidy input', () => {
+describe('normalisation', () => {
   test.each([
     '- 200g sugar',
     '-200g sugar',
@@ -171,7 +171,7 @@ describe('untidy input', () => {
     '- [ ] 200 G sugar',
     '\t200\u00a0g\u200b  sugar\r',
     '２００g sugar',
-  ])('reads %j like clean input', (line) => {
+  ])('reads %j as 200 g sugar', (line) => {
     expect(parseUsLine(line)).toEqual(buildParsedIngredient(200, 'g', 'sugar'));
   });
 });

@@ -65,7 +65,7 @@ describe('layout', () => {
     expect(listRows(`Method\n1. ${joinLines(...lines)}`)).toEqual([`step: ${lines.join(' ')}`]);
   });
 
-  test('keeps lower-case steps apart', () => {
+  test('does not join lower-case steps', () => {
     expect(listRows('Method\nmelt the butter and the syrup in a big pan\nstir in the oats.')).toHaveLength(2);
   });
 
@@ -78,7 +78,7 @@ describe('layout', () => {
     ]);
   });
 
-  test("gathers a web page's controls in one row for review", () => {
+  test("collects a web page's controls in one row for review", () => {
     expect(parseText('Fudge\nJump to Recipe\nIngredients 1x2x3x\n2 eggs').rows.at(-1)).toMatchObject({
       text: 'Jump to Recipe · 1x2x3x',
       needsReview: true,

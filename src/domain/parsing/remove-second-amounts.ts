@@ -10,7 +10,7 @@ import { DIGIT } from './vocabulary';
 const STICK_BASE_QUANTITY = 115;
 const STICK_TOLERANCE = 0.1;
 
-/** A remark with a number of its own, such as "or 6 tomatoes (2 cups)", owns the amount in its brackets. */
+/** Excludes a remark with a number, such as "or 6 tomatoes (2 cups)", whose brackets restate that number. */
 const BRACKETED_REMARK_PATTERN = new RegExp(String.raw`^((?:(?!${DIGIT})[^(])*) \(([^()]*)\)$`);
 
 function removeBracketedSecondAmount(note: string, amount: NumericAmount, unitSystem: UnitSystem): string {

@@ -8,7 +8,7 @@ import { MAX_RECORD_BYTES, measureRecordBytes } from './record-size';
 
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
-/** Leaves room for the largest record, so that an imported recipe can always be sent on. */
+/** Reserves `MAX_RECORD_BYTES`, so that re-exporting an imported recipe never exceeds `MAX_FILE_BYTES`. */
 const MAX_PHOTO_BASE64_LENGTH = MAX_FILE_BYTES - MAX_RECORD_BYTES;
 
 export type RecipeFileError =

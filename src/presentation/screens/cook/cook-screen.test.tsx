@@ -60,7 +60,7 @@ test('a tablet shows the checklist beside the first step', async () => {
   expect(screen.getByText('Sift the flour.')).toBeOnTheScreen();
 });
 
-test('a recipe without steps says so', async () => {
+test('a recipe without steps shows a notice', async () => {
   await openCookMode([FLOUR]);
   expect(screen.getByText(/no steps yet/)).toBeOnTheScreen();
 });

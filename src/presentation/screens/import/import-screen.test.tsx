@@ -163,7 +163,7 @@ describe('launching with a file', () => {
   test.each([
     ['is slow', () => new Promise(() => undefined), 'Reading the recipe'],
     ['fails', () => Promise.reject(new Error('Permission denied')), /wouldn't open/],
-  ])('says so when reading the file %s', async (_, readIncomingFile, expectedText) => {
+  ])('shows a message when reading the file %s', async (_, readIncomingFile, expectedText) => {
     await launchWithFile({ documents: { readIncomingFile } });
 
     expect(screen.getByText(expectedText)).toBeVisible();

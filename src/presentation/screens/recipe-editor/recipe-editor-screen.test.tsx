@@ -123,7 +123,7 @@ describe('validation', () => {
     expect(listStoredRecords(storage)).toMatchObject([SOUP]);
   });
 
-  test('text past a limit is kept whole and reported before Save', async () => {
+  test('text over a limit is reported before Save, without truncation', async () => {
     await renderEditor(SOUP);
 
     await fillField('Title', 'a'.repeat(105));

@@ -19,7 +19,7 @@ test('search hides the recipes that do not match', async () => {
   expect(screen.getAllByText(/Roast Tomato Soup|Blueberry Pancakes/)).toEqual([screen.getByText('Roast Tomato Soup')]);
 });
 
-test('a search without a match says so', async () => {
+test('a search without a match shows the empty state', async () => {
   await renderApp();
   await fillField('Search your recipes', 'lasagne');
   expect(screen.getByText('No recipes match')).toBeOnTheScreen();

@@ -56,7 +56,7 @@ test('free text is offered beside results and has no food reference', async () =
   expect(await saveLastRow()).toMatchObject({ name: 'carrot', foodId: null });
 });
 
-test('a query with no match says so', async () => {
+test('a query with no match shows the empty state', async () => {
   await searchNewIngredient('xyzzy');
 
   expect(screen.getByText('No matching foods')).toBeVisible();
