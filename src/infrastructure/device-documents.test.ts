@@ -22,10 +22,17 @@ function createFile(directory, path, text) {
 }
 
 describe('pickFile', () => {
-  test('accepts any file type without copying it', async () => {
+  test("resolves to the picked file's URI", async () => {
     getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'content://downloads/document/7' }] });
 
     expect(await deviceDocuments.pickFile()).toBe('content://downloads/document/7');
+  });
+
+  test('accepts any file type without copying it', async () => {
+    getDocumentAsync.mockClear().mockResolvedValue({ canceled: true, assets: null });
+
+    await deviceDocuments.pickFile();
+
     expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: false });
   });
 

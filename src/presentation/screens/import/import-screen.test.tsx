@@ -31,12 +31,17 @@ async function pickFile(text = FILE_TEXT, recipes = []) {
 }
 
 describe('picking a file', () => {
-  test('previews the title and row count without storing anything', async () => {
-    const { storage } = await pickFile();
+  test('previews the title and row count', async () => {
+    await pickFile();
 
     expect(screen.getByRole('heading', { name: 'Yuzu Curd' })).toBeVisible();
     expect(screen.getByText('3 rows')).toBeVisible();
     expect(screen.getByText('2 ingredients, 1 step')).toBeVisible();
+  });
+
+  test('stores nothing before Import is pressed', async () => {
+    const { storage } = await pickFile();
+
     expect(listStoredRecords(storage)).toHaveLength(0);
   });
 

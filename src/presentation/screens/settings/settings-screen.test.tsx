@@ -15,11 +15,18 @@ async function openSettings(options) {
 
 describe('preferences', () => {
   test('the theme applies at once', async () => {
-    const { setNativeTheme } = await openSettings();
+    await openSettings();
 
     await selectOption('Dark');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F1F5FB' });
+  });
+
+  test('the theme is passed to setNativeTheme', async () => {
+    const { setNativeTheme } = await openSettings();
+
+    await selectOption('Dark');
+
     expect(setNativeTheme).toHaveBeenLastCalledWith('dark');
   });
 
@@ -172,10 +179,12 @@ describe('purchase', () => {
   });
 });
 
-test('About shows the configured version, the privacy statement and the credits', async () => {
+test.each([
+  ['the configured version', '4.5.6'],
+  ['the privacy statement', /Pottle collects no data/],
+  ['the credits', /USDA SR28.*Fluent Emoji by Microsoft.*Plus Jakarta Sans.*Ionicons/],
+])('About shows %s', async (_, expectedText) => {
   await openSettings();
 
-  expect(screen.getByText('4.5.6')).toBeVisible();
-  expect(screen.getByText(/Pottle collects no data/)).toBeVisible();
-  expect(screen.getByText(/USDA SR28.*Fluent Emoji by Microsoft.*Plus Jakarta Sans.*Ionicons/)).toBeVisible();
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
