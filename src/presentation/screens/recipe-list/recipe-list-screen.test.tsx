@@ -76,8 +76,9 @@ test('failed seeding shows an error', async () => {
 
 test('Retry loads the recipes after a failed read', async () => {
   const dependencies = createTestDependencies({ recipes: [SOUP] });
-  failNextCall(dependencies.storage, 'getItems');
+  const getItems = jest.spyOn(dependencies.storage, 'getItems').mockRejectedValue(new Error('Injected read failure'));
   await renderApp({ dependencies });
+  getItems.mockRestore();
   await pressButton('Retry');
   expect(screen.getByText('Soup')).toBeOnTheScreen();
 });
