@@ -37,9 +37,9 @@ export function FractionKeys({ value, onChange }: FractionKeysProps): ReactNode 
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs },
   key: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.input,

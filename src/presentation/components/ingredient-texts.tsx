@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './app-text';
 
-const MIN_WIDTH = 100;
+const MIN_WIDTH = 116;
 
 interface IngredientTextsProps {
   name: string;
@@ -39,7 +39,8 @@ export function IngredientTexts({ name, note, hint, isStruckThrough }: Ingredien
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // With flexShrink, Yoga would treat the flex basis as 0 and never wrap.
+  texts: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   name: { width: '100%' },
   detail: { maxWidth: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },

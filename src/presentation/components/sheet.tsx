@@ -24,6 +24,8 @@ const OPEN_DURATION_MS = 240;
 const CLOSE_DURATION_MS = 180;
 /** Height of the library's drag handle, including its margins. */
 const HANDLE_HEIGHT = 25;
+/** With less height above the keyboard, the header would leave no room for the focused field. */
+const MIN_HEIGHT_WITH_HEADER = 280;
 
 export interface SheetHandle {
   /** Resolves after the native modal is dismissed, when it is safe to navigate or present other native interface. */
@@ -120,7 +122,9 @@ export function Sheet({ children, onClosed, isFullHeight = false, ref, ...header
         onLayout={isFullHeight ? undefined : (event) => setContentHeight(event.nativeEvent.layout.height)}
         style={[styles.content, isFullHeight ? { height: maxContentHeight } : { maxHeight: maxContentHeight }]}
       >
-        <ScreenHeader {...headerProps} onClose={() => void closeSheet()} />
+        {maxContentHeight >= MIN_HEIGHT_WITH_HEADER && (
+          <ScreenHeader {...headerProps} onClose={() => void closeSheet()} />
+        )}
 
         {children}
       </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ROW_COLOUR_NAMES, ROW_COLOURS, type RowColour } from '@/domain/recipes/row-colours';
 import { Icon } from '@/presentation/components/icon';
 import { Touchable } from '@/presentation/components/touchable';
-import { RADII } from '@/presentation/theme/metrics';
+import { MIN_TOUCH_TARGET, RADII } from '@/presentation/theme/metrics';
 import { createThemedStyles } from '@/presentation/theme/theme';
 
 /** The halves wrap into two equal lines where eight touch targets do not fit in one. */
@@ -48,7 +48,7 @@ export function ColourPalette({ label, value, onChange }: ColourPaletteProps): R
 
 const useStyles = createThemedStyles((colours) => ({
   palette: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: 4, paddingRight: 2 },
-  half: { flexGrow: 1, flexDirection: 'row' },
+  half: { flexGrow: 1, flexBasis: 4 * MIN_TOUCH_TARGET, flexDirection: 'row' },
   target: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADII.pill, borderColor: 'transparent' },
   selectedRing: { borderColor: colours.text },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { RowForm } from '@/domain/editing/row-form';
 import { Button } from '@/presentation/components/button';
@@ -12,6 +12,8 @@ import { USER_CHANGE, useRecipeForm } from './form/form-hooks';
 import { ROW_KIND_LABELS } from './rows/use-row-editing';
 
 const ROW_KINDS = ['ingredient', 'step', 'heading'] as const;
+/** On a phone in landscape, two bars and the keyboard would cover the focused field. */
+const MIN_HEIGHT_FOR_TWO_BARS = 480;
 
 interface EditorFooterProps {
   /** The index of the row whose quantity is being typed. Null hides the fraction keys. */
@@ -21,30 +23,34 @@ interface EditorFooterProps {
 
 /** The bar above the keyboard. With large text it scrolls, because wrapping would leave no room for the rows. */
 export function EditorFooter({ quantityRowIndex, onAddRow }: EditorFooterProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const hasAddBar = quantityRowIndex === null || height >= MIN_HEIGHT_FOR_TWO_BARS;
   return (
     <Footer>
       {quantityRowIndex !== null && <QuantityKeys index={quantityRowIndex} />}
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        style={styles.addBar}
-        contentContainerStyle={styles.buttons}
-      >
-        {ROW_KINDS.map((kind) => (
-          <Button
-            key={kind}
-            variant="secondary"
-            icon="add"
-            label={ROW_KIND_LABELS[kind]}
-            accessibilityLabel={`Add ${kind}`}
-            isCompact
-            onPress={() => onAddRow(kind)}
-            style={styles.button}
-          />
-        ))}
-      </ScrollView>
+      {hasAddBar && (
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          style={styles.addBar}
+          contentContainerStyle={styles.buttons}
+        >
+          {ROW_KINDS.map((kind) => (
+            <Button
+              key={kind}
+              variant="secondary"
+              icon="add"
+              label={ROW_KIND_LABELS[kind]}
+              accessibilityLabel={`Add ${kind}`}
+              isCompact
+              onPress={() => onAddRow(kind)}
+              style={styles.button}
+            />
+          ))}
+        </ScrollView>
+      )}
     </Footer>
   );
 }

@@ -35,7 +35,10 @@ export function SwipeableRecipeCard({ recipe, onOpen, onDelete }: SwipeableRecip
 
   // The list recycles this component for other recipes.
   useEffect(() => {
-    if (isSwipedRef.current) swipeableRef.current?.reset();
+    if (!isSwipedRef.current) return;
+    // reset() moves the card back at once, but only close() disables the tap gesture that cancels presses.
+    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
     isSwipedRef.current = false;
   }, [recipe.id]);
 
@@ -97,6 +100,7 @@ const useStyles = createThemedStyles((colours) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     minWidth: 96,
+    paddingHorizontal: SPACING.md,
     margin: SPACING.sm,
     marginLeft: 0,
     borderRadius: RADII.card,

@@ -31,7 +31,7 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
   const styles = useStyles();
   const { items, activeRow, activeIndex, actions } = rowEditing;
   const { listRef, headerRef, handleOffsetChange, handleViewportChange } = scroll;
-  const touchTranslationRef = useRef<SharedValue<number>>(null);
+  const dragValuesRef = useRef<Record<'touchTranslate' | 'activeIndexAnim', SharedValue<number>>>(null);
   const pendingIndex = activeRow?.pendingAction ? activeIndex : -1;
 
   // Rows vary in height, so the list reaches a distant row one rendered batch at a time. A mounted row clears its
@@ -47,8 +47,15 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
 
   function handleDragBegin(): void {
     // The list keeps the translation of an earlier pan, which would displace this row and stop a tap from dropping it.
-    touchTranslationRef.current?.set(0);
+    dragValuesRef.current?.touchTranslate.set(0);
     playHaptic('impact');
+  }
+
+  function handleDragEnd(fromIndex: number, toIndex: number): void {
+    // The list clears its active index only when the order changes, and would keep auto-scrolling to this row.
+    if (fromIndex === toIndex) dragValuesRef.current?.activeIndexAnim.set(-1);
+    // The list can report one drop twice, the second time with the cleared index.
+    else if (fromIndex >= 0) actions.moveRow(fromIndex, toIndex);
   }
 
   return (
@@ -84,12 +91,12 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
       containerStyle={styles.container}
       style={styles.list}
       contentContainerStyle={styles.content}
-      onAnimValInit={({ touchTranslate }) => {
-        touchTranslationRef.current = touchTranslate;
+      onAnimValInit={(dragValues) => {
+        dragValuesRef.current = dragValues;
       }}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => playHaptic('selection')}
-      onDragEnd={({ from, to }) => actions.moveRow(from, to)}
+      onDragEnd={({ from, to }) => handleDragEnd(from, to)}
       onScrollOffsetChange={handleOffsetChange}
       onContainerLayout={({ layout }) => handleViewportChange(layout.height)}
       onScrollToIndexFailed={() => listRef.current?.scrollToEnd({ animated: false })}

@@ -106,7 +106,6 @@ export function useRowEditing(scrollToRow: (view: View | null) => void): RowEdit
       setActiveRow(null);
     },
     moveRow: (fromIndex, toIndex) => {
-      if (fromIndex === toIndex) return;
       move(fromIndex, toIndex);
       AccessibilityInfo.announceForAccessibility(`Moved to row ${toIndex + 1}`);
     },

@@ -68,7 +68,6 @@ export function AvailableAmountFields({
       <View style={styles.amountRow}>
         <TextField
           label="Amount you have"
-          placeholder="0"
           {...getFieldProps('value')}
           containerStyle={styles.field}
           style={styles.input}

@@ -48,9 +48,8 @@ export function PanSizeFields({ input, pan, getFieldProps, onChange }: PanSizeFi
     return (
       <TextField
         label={`${label}, ${name}`}
-        placeholder={name}
         isInvalid={!parsePositiveNumber(panSize[key]).ok}
-        {...getFieldProps({ pan, key })}
+        {...getFieldProps(`${pan}.${key}`)}
         containerStyle={styles.field}
         style={styles.input}
       />
@@ -72,13 +71,16 @@ export function PanSizeFields({ input, pan, getFieldProps, onChange }: PanSizeFi
           {renderField('widthText', WIDTH_NAMES[panSize.shape])}
           {isRectangle && <AppText colour="textSecondary">×</AppText>}
           {isRectangle && renderField('lengthText', 'length')}
-          <SegmentedControl
-            isOnCard
-            label={`${label}, unit`}
-            options={LENGTH_UNIT_OPTIONS}
-            value={panSize.lengthUnit}
-            onChange={(lengthUnit) => updatePan(changePanUnit(panSize, lengthUnit))}
-          />
+          {/* Without a parent of its own, Yoga stretches the control to the width of the row. */}
+          <View>
+            <SegmentedControl
+              isOnCard
+              label={`${label}, unit`}
+              options={LENGTH_UNIT_OPTIONS}
+              value={panSize.lengthUnit}
+              onChange={(lengthUnit) => updatePan(changePanUnit(panSize, lengthUnit))}
+            />
+          </View>
         </View>
       </Card>
     </View>

@@ -15,7 +15,7 @@ import { SPACING } from '@/presentation/theme/metrics';
 import { PreviewRow } from './preview-row';
 
 /** Clears the footer with the fraction keys, which sits between the list and the keyboard. */
-const FOCUSED_FIELD_OFFSET = 136;
+const FOCUSED_FIELD_OFFSET = 80;
 
 function PreviewScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_OFFSET} {...props} />;

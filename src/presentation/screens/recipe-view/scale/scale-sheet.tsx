@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { hasTransformEffect, transformRecipe } from '@/domain/recipes/transform-recipe';
 import { createScaleInput, resolveTargetServings, type ScaleInput } from '@/domain/scaling/scale-input';
@@ -8,54 +8,27 @@ import { DisplayedRecipeContext } from '@/presentation/components/displayed-reci
 import { Footer } from '@/presentation/components/footer';
 import { FractionKeys } from '@/presentation/components/fraction-keys';
 import { Sheet, type SheetHandle } from '@/presentation/components/sheet';
+import { SPACING } from '@/presentation/theme/metrics';
 
 import type { TransformSheetProps } from '../recipe-view-props';
 import { type ConversionOptions, MeasureControls } from './measure-controls';
 import { PreviewList } from './preview-list';
 import { ScaleActions } from './scale-actions';
-import { type GetFieldProps, readFieldText, readTypedText, type ScaleField, writeFieldText } from './scale-field';
 import { SizeControls } from './size-controls';
-
-const MAX_NUMBER_LENGTH = 12;
+import { useScaleInput } from './use-scale-input';
 
 export function ScaleSheet({ record, displayTransform, onTransformChange, onClosed }: TransformSheetProps): ReactNode {
   const { recipe } = record;
   const sheetRef = useRef<SheetHandle>(null);
-  const [input, setInput] = useState(() =>
+  const { input, editing, getFieldProps, typeText, replaceInput, finishEditing } = useScaleInput(() =>
     createScaleInput('servings', record, displayTransform.targetServings ?? recipe.servings),
   );
   const [conversionOptions, setConversionOptions] = useState<ConversionOptions>(displayTransform);
-  const [editedField, setEditedField] = useState<ScaleField | null>(null);
 
   const targetServings = resolveTargetServings(input, recipe.servings);
   const transform = { ...conversionOptions, targetServings: targetServings.ok ? targetServings.value : null };
   const transformed = transformRecipe(record, transform);
   const hasChanges = hasTransformEffect(record, transformed);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setEditedField(null));
-    return () => subscription.remove();
-  }, []);
-
-  function finishEditing(): void {
-    Keyboard.dismiss();
-    setEditedField(null);
-  }
-
-  function changeInput(nextInput: ScaleInput): void {
-    if (nextInput.mode !== input.mode) finishEditing();
-    setInput(nextInput);
-  }
-
-  const getFieldProps: GetFieldProps = (field) => ({
-    value: readFieldText(input, field),
-    onChangeText: (text) => setInput(writeFieldText(input, field, text)),
-    onFocus: () => setEditedField(field),
-    onSubmitEditing: finishEditing,
-    inputMode: 'decimal',
-    maxLength: MAX_NUMBER_LENGTH,
-    selectTextOnFocus: true,
-  });
 
   const controls = (
     <>
@@ -64,7 +37,7 @@ export function ScaleSheet({ record, displayTransform, onTransformChange, onClos
         input={input}
         targetServings={targetServings}
         getFieldProps={getFieldProps}
-        onChange={changeInput}
+        onChange={replaceInput}
       />
       <MeasureControls options={conversionOptions} onChange={setConversionOptions} />
     </>
@@ -76,7 +49,7 @@ export function ScaleSheet({ record, displayTransform, onTransformChange, onClos
         <PreviewList rows={record.rows} controls={controls} hasChanges={hasChanges} />
       </DisplayedRecipeContext>
       <Footer>
-        {editedField === null ? (
+        {editing === null ? (
           <ScaleActions
             record={record}
             transform={transform}
@@ -87,15 +60,25 @@ export function ScaleSheet({ record, displayTransform, onTransformChange, onClos
             closeSheet={async () => sheetRef.current?.close()}
           />
         ) : (
-          <>
-            <Button isCompact variant="secondary" label="Done" onPress={finishEditing} />
-            <FractionKeys
-              value={readTypedText(input, editedField)}
-              onChange={(text) => setInput(writeFieldText(input, editedField, text))}
-            />
-          </>
+          <View style={styles.keyboardBar}>
+            <ScrollView
+              horizontal
+              alwaysBounceHorizontal={false}
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="always"
+              contentContainerStyle={styles.fractionKeys}
+            >
+              <FractionKeys value={editing.typedText} onChange={(text) => typeText(editing.field, text)} />
+            </ScrollView>
+            <Button isCompact label="Done" onPress={finishEditing} />
+          </View>
         )}
       </Footer>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  keyboardBar: { flexDirection: 'row', gap: SPACING.xs },
+  fractionKeys: { flexGrow: 1 },
+});

@@ -45,7 +45,6 @@ export function StepperField({ mode, recipe, targetServings, getFieldProps, onCh
         {isFactor && <AppText variant="subtitle">×</AppText>}
         <TextField
           label={isFactor ? 'Scale factor' : 'Target yield'}
-          placeholder="0"
           isInvalid={targetServings === null}
           {...getFieldProps('value')}
           containerStyle={{ width: FIELD_WIDTH * fontScale }}
