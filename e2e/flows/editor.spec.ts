@@ -2,14 +2,20 @@ import { generateRecipes } from '@dev/sample-library';
 import { expect, type Page } from '@playwright/test';
 
 import { VICTORIA_SPONGE } from '../support/sample-recipes';
-import { clickButton, dragPointer, getButton, launchApp, openRecipe, selectOption, test } from '../support/test';
+import {
+  chooseFile,
+  clickButton,
+  dragPointer,
+  getButton,
+  getField,
+  launchApp,
+  openRecipe,
+  selectOption,
+  test,
+} from '../support/test';
 
 /** A JPEG APP1 segment whose only EXIF tag is orientation 6: rotate 90° clockwise. */
 const ROTATION_SEGMENT = Buffer.from('ffe100224578696600004d4d002a00000008000101120003000000010006000000000000', 'hex');
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 async function editRecipe(page: Page, record: typeof VICTORIA_SPONGE) {
   await launchApp(page, { recipes: [record] });
@@ -47,9 +53,7 @@ async function createJpeg(page: Page, width: number, height: number) {
 async function savePhotoAndRestart(page: Page, buffer: Buffer) {
   await getField(page, 'Title').fill('Toast');
   await clickButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose from library');
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, 'Choose from library', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   await clickButton(page, 'Save');
   await getButton(page, 'Edit').waitFor();
   await page.reload();

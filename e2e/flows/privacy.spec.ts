@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { clickButton, launchApp, selectOption, test } from '../support/test';
+import { chooseFile, clickButton, launchApp, selectOption, test } from '../support/test';
 
 const RECIPE_TEXT = 'Shortbread\nMakes 12 biscuits\n2 cups flour\n2 sticks butter\nBake at 325°F for 20 minutes.';
 
@@ -30,8 +30,8 @@ test("a walk through every screen requests only the app's own assets", async ({ 
     'PDF',
   );
   const [download] = await Promise.all([page.waitForEvent('download'), clickButtons('Share/Export', 'Send recipe')]);
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButtons('Back', 'Import a recipe')]);
-  await fileChooser.setFiles(await download.path());
+  await clickButton(page, 'Back');
+  await chooseFile(page, 'Import a recipe', await download.path());
   await clickButtons('Import', 'Edit');
 
   const ownUrlPattern = new RegExp(`^(blob:|data:|${baseURL}/(\\?$|_expo/static/|assets/|favicon\\.ico$))`);

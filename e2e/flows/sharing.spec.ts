@@ -3,14 +3,9 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 
 import { FIVE_RECIPES } from '../support/sample-recipes';
-import { clickButton, getButton, launchApp, openRecipe, test } from '../support/test';
+import { chooseFile, clickButton, getButton, launchApp, openRecipe, test } from '../support/test';
 
 const VERSION_1_FILE_PATH = 'src/domain/sharing/fixtures/version-1.pottle';
-
-async function pickFile(page: Page, filePath: string) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Import a recipe')]);
-  await fileChooser.setFiles(filePath);
-}
 
 /** In the browser, dropping a file on the page stands in for opening it from another app. */
 function dropFile(page: Page, filePath: string) {
@@ -46,7 +41,7 @@ test('a recipe sent from one browser context imports into another unchanged', as
   expect(download.suggestedFilename()).toBe('Roast Tomato Soup.pottle');
 
   await launchApp(page, { recipes: [] });
-  await pickFile(page, await download.path());
+  await chooseFile(page, 'Import a recipe', await download.path());
   await clickButton(page, 'Import');
 
   await expect(getButton(page, '900 g Tomatoes, halved')).toBeVisible();
@@ -58,7 +53,7 @@ test('a recipe sent from one browser context imports into another unchanged', as
 
 test('an import at the free limit continues after a purchase', async ({ page }) => {
   await launchApp(page, { recipes: FIVE_RECIPES });
-  await pickFile(page, VERSION_1_FILE_PATH);
+  await chooseFile(page, 'Import a recipe', VERSION_1_FILE_PATH);
 
   for (const buttonName of ['Import', 'Buy Plus', 'Continue']) await clickButton(page, buttonName);
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { defineScreenshot } from '../support/define-screenshot';
 import { COLOURED_RECIPE, LONGEST_RECIPE, VICTORIA_SPONGE } from '../support/sample-recipes';
-import { clickButton, clickListButton, getButton, openRecipe, selectOption } from '../support/test';
+import { clickButton, clickListButton, getButton, getField, openRecipe, selectOption } from '../support/test';
 
 const SPONGE_LIBRARY = { recipes: [VICTORIA_SPONGE] };
 
@@ -12,7 +12,7 @@ async function editRecipe(page: Page, title: string) {
 }
 
 function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
+  return getField(page, name).fill(text);
 }
 
 defineScreenshot('editor-new', {}, (page) => clickButton(page, 'New recipe'));

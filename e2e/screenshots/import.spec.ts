@@ -8,7 +8,7 @@ import { MAX_FILE_BYTES, serialiseRecipeFile } from '@/domain/sharing/recipe-fil
 
 import { defineScreenshot } from '../support/define-screenshot';
 import { FIVE_RECIPES, LONGEST_RECIPE, VICTORIA_SPONGE } from '../support/sample-recipes';
-import { clickButton } from '../support/test';
+import { chooseFile, clickButton } from '../support/test';
 
 const [soup] = EXAMPLES;
 const SOUP_FILE = serialiseRecipeFile(
@@ -17,8 +17,7 @@ const SOUP_FILE = serialiseRecipeFile(
 );
 
 async function pickFile(page: Page, text = SOUP_FILE) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Import a recipe')]);
-  await fileChooser.setFiles({
+  await chooseFile(page, 'Import a recipe', {
     name: 'Recipe.pottle',
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(text),

@@ -22,9 +22,11 @@ async function emulateFontScale(page: Page, fontScale: number) {
   await page.addInitScript(scaleFontRules, fontScale);
   await page.route('**/*.js', async (route) => {
     const response = await route.fetch();
+    const bundle = await response.text();
+    expect(bundle.includes('fontScale:1,')).toBe(true);
     await route.fulfill({
       response,
-      body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`),
+      body: bundle.replaceAll('fontScale:1,', `fontScale:${fontScale},`),
     });
   });
 }

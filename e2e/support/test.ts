@@ -1,5 +1,5 @@
 import { createLibraryEntries, type LibrarySeed } from '@dev/sample-library';
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { test as base, expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 export interface DeviceOptions {
   safeAreaInsets: { top: number; bottom: number };
@@ -66,8 +66,18 @@ export async function swipeCard(page: Page, title: string) {
   await dragPointer(getButton(page, new RegExp(`^${title},`)), { x: -150, y: 0 });
 }
 
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Clicks a button that opens the file chooser, and chooses `file`. */
+export async function chooseFile(page: Page, buttonName: string, file: Parameters<FileChooser['setFiles']>[0]) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, buttonName)]);
+  await fileChooser.setFiles(file);
+}
+
 export async function submitField(page: Page, name: string, text: string) {
-  const field = page.getByRole('textbox', { name, exact: true });
+  const field = getField(page, name);
   await field.fill(text);
   await field.press('Enter');
 }

@@ -29,7 +29,7 @@ export async function loadAppStores(stores: AppStores): Promise<void> {
   await Promise.all([
     stores.settingsStore.getState().loadSettings(),
     stores.entitlementStore.getState().loadEntitlement(),
-    stores.draftStore.getState().loadDraft(),
+    stores.draftStore.getState().loadDrafts(),
   ]);
   await stores.recipeStore.getState().loadRecipes();
 }

@@ -13,7 +13,7 @@ function serialiseDraft(overrides = {}) {
 
 async function loadStore(storage) {
   const store = createDraftStore({ storage, enqueueWrite: createWriteQueue() });
-  await store.getState().loadDraft();
+  await store.getState().loadDrafts();
   return store;
 }
 

@@ -28,7 +28,7 @@ export interface DraftState {
   /** The drafts that earlier launches left unsaved, newest first. */
   recoveredDrafts: readonly Draft[];
   /** Skips an unreadable draft and leaves it in storage. */
-  loadDraft: () => Promise<void>;
+  loadDrafts: () => Promise<void>;
   saveDraft: (content: Omit<Draft, 'schemaVersion' | 'savedAt'>) => Promise<Result<null, WriteError>>;
   deleteDraft: (id: string) => Promise<Result<null, 'write-failed'>>;
 }
@@ -50,7 +50,7 @@ export function createDraftStore({
   return createStore<DraftState>((setState, getState) => ({
     recoveredDrafts: [],
 
-    loadDraft: async () => setState({ recoveredDrafts: await readDrafts().catch(() => []) }),
+    loadDrafts: async () => setState({ recoveredDrafts: await readDrafts().catch(() => []) }),
 
     saveDraft: (content) => {
       const draft: Draft = { schemaVersion: SCHEMA_VERSION, savedAt: new Date().toISOString(), ...content };

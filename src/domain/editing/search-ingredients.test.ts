@@ -1,6 +1,4 @@
-import { buildIngredient, buildRecord } from '@dev/recipe-builders';
-
-import { listSuggestedFoods, searchIngredientLine } from './search-ingredients';
+import { searchIngredientLine } from './search-ingredients';
 
 describe('searchIngredientLine', () => {
   test('a typed plural names the best result', () => {
@@ -20,26 +18,5 @@ describe('searchIngredientLine', () => {
 
   test('an amount with no food yet has an empty name', () => {
     expect(searchIngredientLine('2 cups', 'us')).toMatchObject({ name: '', line: { quantity: 2, unit: 'us_cup' } });
-  });
-});
-
-describe('listSuggestedFoods', () => {
-  const LEEK = buildIngredient(1, 'count', 'Leek', { foodId: 'leek' });
-  const EGG = buildIngredient(1, 'count', 'Egg', { foodId: 'egg' });
-
-  test('the most used food comes first', () => {
-    const { usedFoods } = listSuggestedFoods([buildRecord({}, [LEEK, EGG]), buildRecord({}, [EGG])]);
-
-    expect(usedFoods.map(({ id }) => id)).toEqual(['egg', 'leek']);
-  });
-
-  test('a used food is not repeated among the staples', () => {
-    const { stapleFoods } = listSuggestedFoods([buildRecord({}, [EGG])]);
-
-    expect(stapleFoods.map(({ id }) => id)).not.toContain('egg');
-  });
-
-  test("the examples' foods do not count as used", () => {
-    expect(listSuggestedFoods([buildRecord({ isExample: true }, [LEEK])]).usedFoods).toEqual([]);
   });
 });

@@ -1,18 +1,13 @@
 import type { Food } from '../foods/food';
-import { findFoodById, FOODS } from '../foods/food-database';
+import { FOODS } from '../foods/food-database';
 import { matchFood } from '../foods/match-food';
 import { queryFoods } from '../foods/query-foods';
-import { STAPLE_FOOD_IDS } from '../foods/staple-foods';
 import { type ParsedIngredient, parseIngredientLine } from '../parsing/parse-ingredient-line';
 import { hasQuantity } from '../quantities/amount';
 import type { UnitSystem } from '../quantities/units';
-import type { RecipeRecord } from '../recipes/recipe';
 import { listInflections } from '../text/list-inflections';
 import { normaliseSearchText } from '../text/normalise-search-text';
 
-const MAX_USED_FOOD_COUNT = 8;
-/** Bounds the work of opening the picker in a large library. */
-const MAX_SCANNED_RECIPE_COUNT = 100;
 /** `parseIngredientLine` reads an amount only from a line that also has a name. */
 const PLACEHOLDER_NAME = 'food';
 
@@ -52,26 +47,4 @@ export function searchIngredientLine(query: string, unitSystem: UnitSystem): Ing
 
   const search = searchIngredientName(query);
   return search.foods.length > 0 ? search : (searchAmountOnly(query, unitSystem) ?? search);
-}
-
-/**
- * Lists the foods for an empty query: those used most often in the newest `records`, under the name that the user gave
- * them, then the remaining staples. `records` is ordered from oldest to newest.
- */
-export function listSuggestedFoods(records: readonly RecipeRecord[]): { usedFoods: Food[]; stapleFoods: Food[] } {
-  const usagesByFoodId = new Map<string, { food: Food; name: string; count: number }>();
-  const ownRecords = records.slice(-MAX_SCANNED_RECIPE_COUNT).filter(({ recipe }) => !recipe.isExample);
-  for (const row of ownRecords.flatMap(({ rows }) => rows)) {
-    if (row.kind !== 'ingredient') continue;
-    const food = findFoodById(row.foodId);
-    if (food === null) continue;
-    usagesByFoodId.set(food.id, { food, name: row.name, count: (usagesByFoodId.get(food.id)?.count ?? 0) + 1 });
-  }
-
-  const usedFoods = [...usagesByFoodId.values()]
-    .sort((first, second) => second.count - first.count)
-    .slice(0, MAX_USED_FOOD_COUNT)
-    .map(({ food, name }) => ({ ...food, name }));
-  const stapleIds = STAPLE_FOOD_IDS.filter((id) => !usedFoods.some((food) => food.id === id));
-  return { usedFoods, stapleFoods: stapleIds.flatMap((id) => findFoodById(id) ?? []) };
 }

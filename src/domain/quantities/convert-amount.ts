@@ -6,7 +6,7 @@ import { isMeasuredUnit, type UnitCode, UNITS, type UnitSystem } from './units';
 const MIN_TABLESPOONS = 0.97;
 /** Volumes from this many tablespoons upward are not measured with spoons. */
 export const SPOON_LIMIT_TABLESPOONS = 3;
-const OUNCES_PER_POUND = 16;
+export const OUNCES_PER_POUND = 16;
 
 const IMPERIAL_VOLUME_UNITS = {
   uk: { teaspoon: 'tsp', tablespoon: 'tbsp', fluidOunce: 'uk_fl_oz', pint: 'uk_pint' },

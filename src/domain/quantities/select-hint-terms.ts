@@ -1,5 +1,5 @@
 import { createAmount, type NumericAmount } from './amount';
-import { convertValue, isAtLeast, SPOON_LIMIT_TABLESPOONS } from './convert-amount';
+import { convertValue, isAtLeast, OUNCES_PER_POUND, SPOON_LIMIT_TABLESPOONS } from './convert-amount';
 import { type FormatOptions, roundQuantityForDisplay } from './format-measurement';
 import { FRACTION_TOLERANCE, MEASURING_FRACTIONS } from './format-number';
 import { isWithinTolerance, roundToStep } from './rounding';
@@ -61,9 +61,12 @@ function expressInCups(amount: NumericAmount): HintTerms {
 }
 
 function expressInPoundsAndOunces(amount: NumericAmount): HintTerms {
-  if (!isAtLeast(amount, 16, 'oz')) return expressInUnit(amount, 'oz');
+  if (!isAtLeast(amount, OUNCES_PER_POUND, 'oz')) return expressInUnit(amount, 'oz');
   const ounces = Math.round(getValueIn(amount, 'oz'));
-  const terms = [createAmount(Math.floor(ounces / 16), 'lb'), createAmount(ounces % 16, 'oz')];
+  const terms = [
+    createAmount(Math.floor(ounces / OUNCES_PER_POUND), 'lb'),
+    createAmount(ounces % OUNCES_PER_POUND, 'oz'),
+  ];
   return terms.filter((term) => term.quantity > 0);
 }
 
@@ -92,7 +95,7 @@ export function selectHintTerms(amount: NumericAmount, options: FormatOptions): 
     case 'kg':
       return isAtLeast(amount, 1, 'kg') ? [] : expressInUnit(amount, 'g');
     case 'oz':
-      if (isAtLeast(amount, 16, 'oz')) return expressInPoundsAndOunces(amount);
+      if (isAtLeast(amount, OUNCES_PER_POUND, 'oz')) return expressInPoundsAndOunces(amount);
       return amount.quantity < 1 && isDisplayedAsDecimal(amount, options) ? expressInUnit(amount, 'g') : [];
     case 'lb':
       return isDisplayedAsDecimal(amount, options) ? expressInPoundsAndOunces(amount) : [];

@@ -1,5 +1,7 @@
 import { formatNumber } from '../quantities/format-number';
 
+export const DEFAULT_YIELD_LABEL = 'servings';
+
 const REGULAR_NOUNS =
   `bagel ball bar biscuit bottle bowl brownie bun burger cake cookie crêpe cup cupcake doughnut drink dumpling
   flapjack jar litre meatball muffin pancake pie piece pint pizza portion pot pudding quart roll scone serving slice square
@@ -20,7 +22,7 @@ const FORMS_BY_NOUN = new Map(NOUN_FORMS.flatMap((forms) => forms.map((form) => 
 
 /** Inflects the head noun of `yieldLabel` for `servings` when it is a known noun. Any other label stays as typed. */
 export function formatYieldLabel(servings: number, yieldLabel: string): string {
-  const label = yieldLabel.trim() === '' ? 'servings' : yieldLabel;
+  const label = yieldLabel.trim() === '' ? DEFAULT_YIELD_LABEL : yieldLabel;
   return label.replace(/\S+(?= of |$)/, (noun) => FORMS_BY_NOUN.get(noun)?.[servings === 1 ? 0 : 1] ?? noun);
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RecipeForm } from '@/domain/editing/recipe-form';
 import { isMeasuredUnit, type UnitSystem } from '@/domain/quantities/units';
+import { DEFAULT_YIELD_LABEL } from '@/domain/recipes/format-yield';
 import { AppText } from '@/presentation/components/app-text';
 import { FieldError } from '@/presentation/components/field-error';
 import { Notice } from '@/presentation/components/notice';
@@ -15,7 +16,6 @@ import { FONTS } from '@/presentation/theme/typography';
 
 import { useRecipeForm } from './form/form-hooks';
 import { FormTextField, NUMBER_INPUT_PROPS } from './form/form-text-field';
-import { DEFAULT_YIELD_LABEL } from './form/validation-schema';
 import { PasteBanner } from './paste/paste-banner';
 import { PhotoField } from './photo/photo-field';
 import { PhotoNotice } from './photo/photo-notice';

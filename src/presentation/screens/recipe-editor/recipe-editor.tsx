@@ -57,9 +57,9 @@ export function RecipeEditor({ storedRecipe, restoredDraft }: RecipeEditorProps)
 
   const { revealInput } = scroll;
   const { activeIndex, activeKind } = rowEditing;
-  const { openPicker, closePicker } = entry;
+  const { activePicker, closePicker } = entry;
   const isTypingQuantity = activeKind === 'ingredient' && focusedFieldName === `rows.${activeIndex}.quantityInput`;
-  const isCovered = isPasteOpen || openPicker !== null;
+  const isCovered = isPasteOpen || activePicker !== null;
   const noticeMessage = errorMessage ?? (hasWriteFailed ? DRAFT_FAILURE_MESSAGE : null);
 
   function handleFocusedField(name: TextFieldName, input: TextInput | null): void {
@@ -113,7 +113,7 @@ export function RecipeEditor({ storedRecipe, restoredDraft }: RecipeEditorProps)
         </FocusedFieldContext>
         <EditorFooter quantityRowIndex={isTypingQuantity ? activeIndex : null} onAddRow={addRow} />
       </View>
-      {openPicker && <EntryPicker picker={openPicker} entry={entry} activeIndex={activeIndex} />}
+      {activePicker && <EntryPicker picker={activePicker} entry={entry} activeIndex={activeIndex} />}
       {isNewRecipe && <PasteOverlay isOpen={isPasteOpen} onClose={closeOverlay} />}
       {!isSaved && (
         <ExitGuard

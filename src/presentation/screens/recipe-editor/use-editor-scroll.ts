@@ -6,12 +6,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '@/presentation/theme/metrics';
 
 import { computeRevealOffset, type VerticalSpan } from './compute-reveal-offset';
-import type { RowListItem } from './rows/use-row-editing';
+import type { EditorListItem } from './rows/use-row-editing';
 
 const ERROR_MESSAGE_HEIGHT = 32;
 
 export interface EditorScroll {
-  listRef: RefObject<FlatList<RowListItem> | null>;
+  listRef: RefObject<FlatList<EditorListItem> | null>;
   /** The list header, whose top edge is scroll offset 0. */
   headerRef: RefObject<View | null>;
   handleOffsetChange: (offset: number) => void;
@@ -32,7 +32,7 @@ function measureSpan(view: View | TextInput): Promise<VerticalSpan> {
  */
 export function useEditorScroll(): EditorScroll {
   const isAnimated = !useReducedMotion();
-  const listRef = useRef<FlatList<RowListItem>>(null);
+  const listRef = useRef<FlatList<EditorListItem>>(null);
   const headerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const rowRef = useRef<View>(null);

@@ -5,7 +5,7 @@ import type { RowBand, RowGroup } from '@/domain/recipes/group-rows';
 import { flattenGroups } from '@/presentation/components/flatten-groups';
 import { SPACING } from '@/presentation/theme/metrics';
 
-import { COLUMN_STYLES } from './column-styles';
+import { TWO_COLUMN_STYLES } from './two-column-styles';
 import { RowItem, type RowItemProps } from './row-item';
 
 export function BandItem({ band, ...rowProps }: Omit<RowItemProps, 'item'> & { band: RowBand }): ReactNode {
@@ -18,14 +18,17 @@ export function BandItem({ band, ...rowProps }: Omit<RowItemProps, 'item'> & { b
   return (
     <View style={{ paddingBottom: SPACING.sm }}>
       {heading && <RowItem item={{ key, kind: 'heading', heading }} {...rowProps} />}
-      <View testID="band-columns" style={COLUMN_STYLES.columns}>
+      <View testID="band-columns" style={TWO_COLUMN_STYLES.columns}>
         {ingredientGroups.length > 0 && (
-          <View testID="ingredient-column" style={stepGroups.length > 0 ? COLUMN_STYLES.left : COLUMN_STYLES.right}>
+          <View
+            testID="ingredient-column"
+            style={stepGroups.length > 0 ? TWO_COLUMN_STYLES.left : TWO_COLUMN_STYLES.right}
+          >
             {renderGroups(ingredientGroups)}
           </View>
         )}
         {stepGroups.length > 0 && (
-          <View testID="method-column" style={COLUMN_STYLES.right}>
+          <View testID="method-column" style={TWO_COLUMN_STYLES.right}>
             {renderGroups(stepGroups)}
           </View>
         )}

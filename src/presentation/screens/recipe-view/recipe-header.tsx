@@ -9,7 +9,7 @@ import { useIsWide } from '@/presentation/hooks/use-is-wide';
 import { RADII, SPACING } from '@/presentation/theme/metrics';
 import { createThemedStyles, useColours } from '@/presentation/theme/theme';
 
-import { COLUMN_STYLES } from './column-styles';
+import { TWO_COLUMN_STYLES } from './two-column-styles';
 import type { RecipeViewPartProps } from './recipe-view-props';
 import { YieldStepper } from './yield-stepper';
 
@@ -27,8 +27,8 @@ export function RecipeHeader({ record: { recipe }, actions }: RecipeViewPartProp
   const photoHeight = usePhotoHeight();
 
   return (
-    <View style={isWide ? [COLUMN_STYLES.columns, styles.wideHeader] : styles.narrowHeader}>
-      <View style={isWide && COLUMN_STYLES.left}>
+    <View style={isWide ? [TWO_COLUMN_STYLES.columns, styles.wideHeader] : styles.narrowHeader}>
+      <View style={isWide && TWO_COLUMN_STYLES.left}>
         <RecipePhoto
           recipe={recipe}
           illustrationSize={104}
@@ -41,7 +41,7 @@ export function RecipeHeader({ record: { recipe }, actions }: RecipeViewPartProp
           />
         )}
       </View>
-      <View style={isWide ? COLUMN_STYLES.right : styles.panel}>
+      <View style={isWide ? TWO_COLUMN_STYLES.right : styles.panel}>
         <AppText variant="title" role="heading" style={isWide && styles.wideTitle}>
           {recipe.title}
         </AppText>

@@ -20,7 +20,7 @@ import type { RecipeViewActions } from './recipe-view-props';
 import { ScaleSheet } from './scale/scale-sheet';
 import { ShareSheet } from './share/share-sheet';
 
-type OpenSheet =
+type ActiveSheet =
   | { kind: 'share' }
   | { kind: 'scale'; record: RecipeRecord }
   | { kind: 'conversion'; record: RecipeRecord; row: IngredientRow };
@@ -36,15 +36,15 @@ function RecipeView({ record }: { record: RecipeRecord }): ReactNode {
   const isWide = useIsWide();
   const { opacity, startFade } = useQuantityFade();
   const [displayTransform, setDisplayTransform] = useState(IDENTITY_TRANSFORM);
-  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const [activeSheet, setActiveSheet] = useState<ActiveSheet | null>(null);
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
 
   const actions: RecipeViewActions = {
     goBack: () => navigation.goBack(),
     openEditor: () => navigation.navigate('RecipeEditor', { recipeId: recipe.id }),
-    openShareSheet: () => setOpenSheet({ kind: 'share' }),
-    openScaleSheet: () => setOpenSheet({ kind: 'scale', record }),
-    openConversionSheet: (row) => setOpenSheet({ kind: 'conversion', record, row }),
+    openShareSheet: () => setActiveSheet({ kind: 'share' }),
+    openScaleSheet: () => setActiveSheet({ kind: 'scale', record }),
+    openConversionSheet: (row) => setActiveSheet({ kind: 'conversion', record, row }),
     changeTransform: (transform) => {
       setDisplayTransform(transform);
       startFade();
@@ -53,7 +53,7 @@ function RecipeView({ record }: { record: RecipeRecord }): ReactNode {
   const sheetProps = {
     displayTransform,
     onTransformChange: actions.changeTransform,
-    onClosed: () => setOpenSheet(null),
+    onClosed: () => setActiveSheet(null),
   };
 
   return (
@@ -70,16 +70,16 @@ function RecipeView({ record }: { record: RecipeRecord }): ReactNode {
             <PrimaryActions onOpenScaleSheet={actions.openScaleSheet} />
           </Footer>
         )}
-        {openSheet?.kind === 'scale' && <ScaleSheet record={openSheet.record} {...sheetProps} />}
-        {openSheet?.kind === 'conversion' && (
-          <ConversionSheet record={openSheet.record} storedRow={openSheet.row} {...sheetProps} />
+        {activeSheet?.kind === 'scale' && <ScaleSheet record={activeSheet.record} {...sheetProps} />}
+        {activeSheet?.kind === 'conversion' && (
+          <ConversionSheet record={activeSheet.record} storedRow={activeSheet.row} {...sheetProps} />
         )}
       </DisplayedRecipeContext>
       <ShareSheet
         record={record}
         displayTransform={displayTransform}
-        isOpen={openSheet?.kind === 'share'}
-        onOpenChange={(isOpen) => setOpenSheet(isOpen ? { kind: 'share' } : null)}
+        isOpen={activeSheet?.kind === 'share'}
+        onOpenChange={(isOpen) => setActiveSheet(isOpen ? { kind: 'share' } : null)}
       />
     </Screen>
   );

@@ -17,7 +17,7 @@ export function ExamplesSection(): ReactNode {
   const description = useRecipeStore(describeMissingExamples);
   const { isRestoring, restoreExamples } = useExampleRestore();
 
-  // Until the library loads, every example appears to be missing, and restoring would overwrite an edited one.
+  // Until the library loads, every example appears to be missing.
   if (!isLibraryLoaded) return null;
   return (
     <SettingsSection title="Cookbook">

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { recipeFormSchema, resolveServings } from '@/domain/editing/recipe-form';
 import { ingredientFormSchema, isEmptyRow, resolveAmount, textRowFormSchema } from '@/domain/editing/row-form';
 import { formatNumber } from '@/domain/quantities/format-number';
+import { DEFAULT_YIELD_LABEL } from '@/domain/recipes/format-yield';
 import {
   MAX_INGREDIENT_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -18,7 +19,6 @@ import type { RecipeContent } from '@/domain/recipes/recipe';
 import type { RowContent } from '@/domain/recipes/row';
 import { NUMBER_ERROR_MESSAGES } from '@/presentation/messages/number-errors';
 
-export const DEFAULT_YIELD_LABEL = 'servings';
 export const ROW_LIMIT_MESSAGE = `A recipe can have up to ${MAX_ROW_COUNT} rows. Try splitting it in two.`;
 
 const SERVINGS_ERROR_MESSAGES = {

@@ -5,12 +5,12 @@ import { useFormatOptions } from '@/presentation/hooks/use-format-options';
 
 import { useFormUnitSystem, useRecipeForm } from '../form/form-hooks';
 import { formatFormIngredient } from '../rows/format-ingredient-form';
-import type { IngredientEntry, OpenPicker } from '../rows/use-ingredient-entry';
+import type { IngredientEntry, ActivePicker } from '../rows/use-ingredient-entry';
 import { IngredientPicker } from './ingredient-picker';
 import { UnitSheet } from './unit-sheet';
 
 interface EntryPickerProps {
-  picker: OpenPicker;
+  picker: ActivePicker;
   entry: IngredientEntry;
   activeIndex: number;
 }

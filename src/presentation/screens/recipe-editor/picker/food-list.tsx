@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type IngredientSearch, listSuggestedFoods } from '@/domain/editing/search-ingredients';
+import { listSuggestedFoods } from '@/domain/editing/list-suggested-foods';
+import type { IngredientSearch } from '@/domain/editing/search-ingredients';
 import type { Food } from '@/domain/foods/food';
 import { formatMeasurement } from '@/domain/quantities/format-measurement';
 import { useRecipeStore } from '@/presentation/app-context';

@@ -11,19 +11,19 @@ import { FadeInView } from '../fade-in-view';
 import { useRowError, useRowForm } from '../form/form-hooks';
 import { CollapsedRow } from './collapsed-row';
 import { ExpandedRow } from './expanded-row';
-import type { OpenPicker } from './use-ingredient-entry';
-import type { ActiveRow, RowActions, RowListItem } from './use-row-editing';
+import type { ActivePicker } from './use-ingredient-entry';
+import type { ActiveRow, RowActions, EditorListItem } from './use-row-editing';
 
 // Reanimated skips it under Reduce Motion.
 const EXITING = FadeOut.duration(FADE_DURATION_MS);
 
-interface EditorRowProps extends Omit<RowListItem, 'key'> {
+interface EditorRowProps extends Omit<EditorListItem, 'key'> {
   /** Null for a collapsed row. */
   activeRow: ActiveRow | null;
   isDragging: boolean;
   actions: RowActions;
   onDragStart: () => void;
-  onShowPicker: (picker: OpenPicker) => void;
+  onShowPicker: (picker: ActivePicker) => void;
 }
 
 export const EditorRow = memo(function EditorRow(props: EditorRowProps): ReactNode {

@@ -13,7 +13,7 @@ import { ColourPalette } from '../colour-palette';
 import { USER_CHANGE, useRecipeForm } from '../form/form-hooks';
 import { FormTextField } from '../form/form-text-field';
 import { IngredientFields } from './ingredient-fields';
-import type { OpenPicker } from './use-ingredient-entry';
+import type { ActivePicker } from './use-ingredient-entry';
 import type { ActiveRow, RowActions } from './use-row-editing';
 
 /** A longer step scrolls inside its field, which then keeps the caret visible above the keyboard. */
@@ -26,7 +26,7 @@ interface ExpandedRowProps extends Pick<ActiveRow, 'pendingAction'> {
   stepNumber: number;
   error: string | undefined;
   actions: RowActions;
-  onShowPicker: (picker: OpenPicker) => void;
+  onShowPicker: (picker: ActivePicker) => void;
 }
 
 function getTextFieldProps(kind: 'step' | 'heading', fontScale: number): TextFieldProps {

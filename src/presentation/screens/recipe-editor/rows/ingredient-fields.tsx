@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/presentation/theme/theme';
 import { useFormUnitSystem } from '../form/form-hooks';
 import { FormTextField, NUMBER_INPUT_PROPS } from '../form/form-text-field';
 import { formatUnitChoice } from '../picker/format-unit-choice';
-import type { OpenPicker } from './use-ingredient-entry';
+import type { ActivePicker } from './use-ingredient-entry';
 
 const FIELD_PADDING = 26;
 const CHARACTER_WIDTH = 10;
@@ -26,7 +26,7 @@ interface IngredientFieldsProps {
   row: IngredientForm;
   index: number;
   shouldFocus: boolean;
-  onShowPicker: (picker: OpenPicker) => void;
+  onShowPicker: (picker: ActivePicker) => void;
 }
 
 export function IngredientFields({ row, index, shouldFocus, onShowPicker }: IngredientFieldsProps): ReactNode {

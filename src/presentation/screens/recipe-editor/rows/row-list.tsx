@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/presentation/theme/theme';
 import type { EditorScroll } from '../use-editor-scroll';
 import { EditorRow } from './editor-row';
 import { NoRowsCard, RowsLabel } from './rows-section';
-import type { OpenPicker } from './use-ingredient-entry';
+import type { ActivePicker } from './use-ingredient-entry';
 import type { RowEditing } from './use-row-editing';
 
 const SCROLL_RETRY_INTERVAL_MS = 80;
@@ -24,7 +24,7 @@ interface RowListProps {
   header: ReactNode;
   rowEditing: RowEditing;
   scroll: EditorScroll;
-  onShowPicker: (picker: OpenPicker) => void;
+  onShowPicker: (picker: ActivePicker) => void;
 }
 
 export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListProps): ReactNode {

@@ -7,15 +7,15 @@ import { USER_CHANGE, useRecipeForm } from '../form/form-hooks';
 import type { IngredientSelection } from '../picker/ingredient-picker';
 import type { RowEditing } from './use-row-editing';
 
-export type OpenPicker =
+export type ActivePicker =
   /** `isContinuation` is true when the picker opens by itself after the previous ingredient. */
   | { kind: 'new-ingredient'; isContinuation: boolean }
   | { kind: 'name'; index: number }
   | { kind: 'unit'; index: number; isFromQuantity: boolean };
 
 export interface IngredientEntry {
-  openPicker: OpenPicker | null;
-  showPicker: (picker: OpenPicker) => void;
+  activePicker: ActivePicker | null;
+  showPicker: (picker: ActivePicker) => void;
   closePicker: () => void;
   startIngredient: () => void;
   addIngredient: (selection: IngredientSelection) => void;
@@ -26,36 +26,36 @@ export interface IngredientEntry {
 /** Leads a new ingredient through name, quantity and unit, and then on to the next ingredient. */
 export function useIngredientEntry({ activeRow, addRow, checkRowCapacity }: RowEditing): IngredientEntry {
   const { getValues, setValue } = useRecipeForm();
-  const [openPicker, setOpenPicker] = useState<OpenPicker | null>(null);
+  const [activePicker, setActivePicker] = useState<ActivePicker | null>(null);
 
   function openNewIngredient(isContinuation: boolean): void {
-    setOpenPicker(checkRowCapacity() ? { kind: 'new-ingredient', isContinuation } : null);
+    setActivePicker(checkRowCapacity() ? { kind: 'new-ingredient', isContinuation } : null);
   }
 
   return {
-    openPicker,
+    activePicker,
     showPicker: (picker) => {
       if (picker.kind === 'unit') Keyboard.dismiss();
-      setOpenPicker(picker);
+      setActivePicker(picker);
     },
-    closePicker: () => setOpenPicker(null),
+    closePicker: () => setActivePicker(null),
     startIngredient: () => openNewIngredient(false),
 
     addIngredient: ({ name, foodId, line }) => {
       addRow({ ...EMPTY_INGREDIENT, ...line, name, foodId }, line ? 'scroll' : 'focus');
       if (line) openNewIngredient(true);
-      else setOpenPicker(null);
+      else setActivePicker(null);
     },
 
     renameIngredient: (index, { name, foodId }) => {
-      setOpenPicker(null);
+      setActivePicker(null);
       if (foodId === null && name === getValues(`rows.${index}.name`)) return;
       setValue(`rows.${index}.foodId`, foodId, USER_CHANGE);
       setValue(`rows.${index}.name`, name, USER_CHANGE);
     },
 
     finishUnitSelection: () => {
-      if (openPicker?.kind === 'unit' && openPicker.isFromQuantity && activeRow?.isNew) openNewIngredient(true);
+      if (activePicker?.kind === 'unit' && activePicker.isFromQuantity && activeRow?.isNew) openNewIngredient(true);
     },
   };
 }

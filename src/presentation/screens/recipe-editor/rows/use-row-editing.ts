@@ -19,7 +19,7 @@ export const ROW_KIND_LABELS: Record<RowForm['kind'], string> = {
   heading: 'Heading',
 };
 
-export interface RowListItem {
+export interface EditorListItem {
   key: string;
   index: number;
   /** The count of steps up to and including this row. */
@@ -46,7 +46,7 @@ export interface RowActions {
 }
 
 export interface RowEditing {
-  items: RowListItem[];
+  items: EditorListItem[];
   activeRow: ActiveRow | null;
   /** -1 when no row is expanded. */
   activeIndex: number;
@@ -57,7 +57,7 @@ export interface RowEditing {
   addRow: (content: RowContent, pendingAction: 'scroll' | 'focus') => void;
 }
 
-function createListItems(rows: readonly RowForm[]): RowListItem[] {
+function createListItems(rows: readonly RowForm[]): EditorListItem[] {
   let stepNumber = 0;
   return rows.map(({ key, kind }, index) => {
     if (kind === 'step') stepNumber += 1;

@@ -5,7 +5,6 @@ import { formatMeasurement, formatUnitLabel } from '@/domain/quantities/format-m
 import type { UnitSystem } from '@/domain/quantities/units';
 import { listConversions, type NumericIngredient } from '@/domain/recipes/convert-ingredient';
 import { createNumberInput, type ScaleInput } from '@/domain/scaling/scale-input';
-import { AppText } from '@/presentation/components/app-text';
 import { ChoiceChip } from '@/presentation/components/choice-chip';
 import { SectionLabel } from '@/presentation/components/section-label';
 import { TextField } from '@/presentation/components/text-field';

@@ -11,19 +11,19 @@ import { SPACING } from '@/presentation/theme/metrics';
 
 const MEASURE_OPTIONS = [{ value: null, label: 'As written' }, ...UNIT_SYSTEM_OPTIONS];
 
-export type ConversionOptions = Pick<
+export type MeasureOptions = Pick<
   RecipeTransform,
   'targetUnitSystem' | 'shouldConvertVolumeToMass' | 'fixedUnitRowIds'
 >;
 
 interface MeasureControlsProps {
-  options: ConversionOptions;
-  onChange: (options: ConversionOptions) => void;
+  options: MeasureOptions;
+  onChange: (options: MeasureOptions) => void;
 }
 
 export function MeasureControls({ options, onChange }: MeasureControlsProps): ReactNode {
   /** A new choice applies to every row, including those converted individually. */
-  function updateOptions(changes: Partial<ConversionOptions>): void {
+  function updateOptions(changes: Partial<MeasureOptions>): void {
     onChange({ ...options, ...changes, fixedUnitRowIds: [] });
   }
 

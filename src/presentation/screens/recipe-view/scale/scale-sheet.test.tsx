@@ -34,6 +34,13 @@ test('a factor above 20 shows the allowed range', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a factor from 0.1 to 20.');
 });
 
+test('a field that is focused and left without typing keeps its value', async () => {
+  await openScaleSheet();
+  await fireEvent(screen.getByLabelText('Target yield'), 'focus');
+  await pressButton('Done');
+  expect(screen.getByLabelText('Target yield')).toHaveDisplayValue('10');
+});
+
 test('a fraction key appends to the focused field', async () => {
   await openScaleSheet();
   await fireEvent(screen.getByLabelText('Target yield'), 'focus');

@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { hasTransformEffect, transformRecipe } from '@/domain/recipes/transform-recipe';
-import { createScaleInput, resolveTargetServings, type ScaleInput } from '@/domain/scaling/scale-input';
+import { createScaleInput, resolveTargetServings } from '@/domain/scaling/scale-input';
 import { Button } from '@/presentation/components/button';
 import { DisplayedRecipeContext } from '@/presentation/components/displayed-recipe';
 import { Footer } from '@/presentation/components/footer';
@@ -11,7 +11,7 @@ import { Sheet, type SheetHandle } from '@/presentation/components/sheet';
 import { SPACING } from '@/presentation/theme/metrics';
 
 import type { TransformSheetProps } from '../recipe-view-props';
-import { type ConversionOptions, MeasureControls } from './measure-controls';
+import { type MeasureOptions, MeasureControls } from './measure-controls';
 import { PreviewList } from './preview-list';
 import { ScaleActions } from './scale-actions';
 import { SizeControls } from './size-controls';
@@ -23,10 +23,10 @@ export function ScaleSheet({ record, displayTransform, onTransformChange, onClos
   const { input, editing, getFieldProps, typeText, replaceInput, finishEditing } = useScaleInput(() =>
     createScaleInput('servings', record, displayTransform.targetServings ?? recipe.servings),
   );
-  const [conversionOptions, setConversionOptions] = useState<ConversionOptions>(displayTransform);
+  const [measureOptions, setMeasureOptions] = useState<MeasureOptions>(displayTransform);
 
   const targetServings = resolveTargetServings(input, recipe.servings);
-  const transform = { ...conversionOptions, targetServings: targetServings.ok ? targetServings.value : null };
+  const transform = { ...measureOptions, targetServings: targetServings.ok ? targetServings.value : null };
   const transformed = transformRecipe(record, transform);
   const hasChanges = hasTransformEffect(record, transformed);
 
@@ -39,7 +39,7 @@ export function ScaleSheet({ record, displayTransform, onTransformChange, onClos
         getFieldProps={getFieldProps}
         onChange={replaceInput}
       />
-      <MeasureControls options={conversionOptions} onChange={setConversionOptions} />
+      <MeasureControls options={measureOptions} onChange={setMeasureOptions} />
     </>
   );
 
