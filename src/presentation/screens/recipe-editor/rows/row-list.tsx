@@ -15,6 +15,9 @@ import type { ActivePicker } from './use-ingredient-entry';
 import type { RowEditing } from './use-row-editing';
 
 const SCROLL_RETRY_INTERVAL_MS = 80;
+const IDLE_RENDER_WINDOW = { maxToRenderPerBatch: 16, windowSize: 5 };
+/** Reaches a distant row in fewer batches. */
+const SEEK_RENDER_WINDOW = { maxToRenderPerBatch: 64, windowSize: 15 };
 /** Leaves scrolling and the iOS back swipe to their own gesture recognisers. */
 const DRAG_ACTIVATION_DISTANCE = 16;
 const DROP_SPRING = { mass: 0.2, stiffness: 300, damping: 16, energyThreshold: 1e-4 };
@@ -83,8 +86,7 @@ export function RowList({ header, rowEditing, scroll, onShowPicker }: RowListPro
       }
       ListEmptyComponent={NoRowsCard}
       initialNumToRender={12}
-      maxToRenderPerBatch={16}
-      windowSize={5}
+      {...(pendingIndex === -1 ? IDLE_RENDER_WINDOW : SEEK_RENDER_WINDOW)}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       keyboardShouldPersistTaps="handled"
