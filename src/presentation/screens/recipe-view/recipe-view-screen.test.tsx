@@ -1,5 +1,5 @@
 import { buildIngredient, buildRecord, buildStep } from '@dev/recipe-builders';
-import { pressButton, renderRecipe } from '@dev/testing/render-app';
+import { fillField, pressButton, renderRecipe } from '@dev/testing/render-app';
 import { screen } from '@testing-library/react-native';
 
 const BREAD = buildRecord({ servings: 4 }, [buildIngredient(200, 'g', 'Flour')]);
@@ -21,6 +21,16 @@ test('Reset shows the stored amounts', async () => {
   await renderRecipe(BREAD);
   await pressButton('Decrease yield');
   await pressButton(/Reset$/);
+  expect(screen.getByText('200 g')).toBeOnTheScreen();
+});
+
+test('a view stepped back to its own size follows a later edit of the servings', async () => {
+  await renderRecipe(BREAD);
+  await pressButton('Increase yield');
+  await pressButton('Decrease yield');
+  await pressButton('Edit');
+  await fillField('Servings or yield', '8');
+  await pressButton('Save');
   expect(screen.getByText('200 g')).toBeOnTheScreen();
 });
 

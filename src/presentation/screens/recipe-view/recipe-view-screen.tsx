@@ -46,7 +46,9 @@ function RecipeView({ record }: { record: RecipeRecord }): ReactNode {
     openScaleSheet: () => setActiveSheet({ kind: 'scale', record }),
     openConversionSheet: (row) => setActiveSheet({ kind: 'conversion', record, row }),
     changeTransform: (transform) => {
-      setDisplayTransform(transform);
+      // An unscaled view stores null, so that it follows a later edit of the servings.
+      const targetServings = transform.targetServings === recipe.servings ? null : transform.targetServings;
+      setDisplayTransform({ ...transform, targetServings });
       startFade();
     },
   };

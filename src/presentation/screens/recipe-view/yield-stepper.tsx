@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { formatNumber } from '@/domain/quantities/format-number';
 import { UNIT_SYSTEM_LABELS } from '@/domain/quantities/units';
@@ -9,7 +10,6 @@ import { getScaleFactor, IDENTITY_TRANSFORM, type RecipeTransform } from '@/doma
 import { AppText } from '@/presentation/components/app-text';
 import { useDisplayedRecipe } from '@/presentation/components/displayed-recipe';
 import { Touchable } from '@/presentation/components/touchable';
-import { useAnnouncement } from '@/presentation/hooks/use-announcement';
 
 import { Stepper } from './stepper';
 
@@ -31,14 +31,14 @@ export function YieldStepper({ onTransformChange, onOpenScaleSheet }: YieldStepp
   const yieldText = formatYield({ servings, yieldLabel: recipe.yieldLabel });
   const description = describeTransform(recipe, displayTransform);
   const caption = description ?? `${UNIT_SYSTEM_LABELS[recipe.unitSystem]} measures`;
-  useAnnouncement(displayTransform.targetServings === null ? undefined : yieldText);
+
+  function changeServings(targetServings: number): void {
+    AccessibilityInfo.announceForAccessibility(formatYield({ ...recipe, servings: targetServings }));
+    onTransformChange({ ...displayTransform, targetServings });
+  }
 
   return (
-    <Stepper
-      valueName="yield"
-      {...getAdjacentServings(servings)}
-      onChange={(targetServings) => onTransformChange({ ...displayTransform, targetServings })}
-    >
+    <Stepper valueName="yield" {...getAdjacentServings(servings)} onChange={changeServings}>
       <Touchable
         label={description === null ? `${yieldText}, ${caption}` : `${yieldText}, ${caption}, Reset`}
         onPress={description === null ? onOpenScaleSheet : () => onTransformChange(IDENTITY_TRANSFORM)}
