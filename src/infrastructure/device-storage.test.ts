@@ -18,3 +18,24 @@ test('removeItem removes only its key', async () => {
   await deviceStorage.removeItem('first');
   expect(await deviceStorage.getAllKeys()).toEqual(['second']);
 });
+
+describe('when multiGet rejects', () => {
+  const READ_ERROR = new Error('Failed to read storage file.');
+
+  beforeEach(() => {
+    AsyncStorage.multiGet.mockRejectedValueOnce(READ_ERROR);
+  });
+
+  test('getItems pairs only the unreadable key with null', async () => {
+    AsyncStorage.getItem.mockRejectedValueOnce(READ_ERROR).mockResolvedValueOnce('value');
+    expect(await deviceStorage.getItems(['corrupt', 'intact'])).toEqual([
+      ['corrupt', null],
+      ['intact', 'value'],
+    ]);
+  });
+
+  test('getItems rejects if every key is unreadable', async () => {
+    AsyncStorage.getItem.mockRejectedValueOnce(READ_ERROR).mockRejectedValueOnce(READ_ERROR);
+    await expect(deviceStorage.getItems(['first', 'second'])).rejects.toThrow('None of 2 keys is readable');
+  });
+});
