@@ -35,15 +35,20 @@ function roundToDecimal(value: number): DisplayNumber {
   return { text, value: rounded };
 }
 
+/** Returns the measuring fraction nearest to the fractional part of `value`, or null when it is over 3% of `value` away. */
+export function findMeasuringFraction(value: number): number | null {
+  const remainder = value % 1;
+  const nearest = MEASURING_FRACTIONS.reduce((best, fraction) =>
+    Math.abs(remainder - fraction) <= Math.abs(remainder - best) ? fraction : best,
+  );
+  return isWithinTolerance(value, Math.floor(value) + nearest, FRACTION_TOLERANCE) ? nearest : null;
+}
+
 function findFraction(value: number, integerPart: number): number | null {
   const remainder = value - integerPart;
   const eighth = Math.round(remainder * 8) / 8;
   if (Math.abs(remainder - eighth) <= Math.min(value, 10) * EXACT_EIGHTH_TOLERANCE) return eighth;
-
-  const nearest = MEASURING_FRACTIONS.reduce((best, fraction) =>
-    Math.abs(remainder - fraction) <= Math.abs(remainder - best) ? fraction : best,
-  );
-  return isWithinTolerance(value, integerPart + nearest, FRACTION_TOLERANCE) ? nearest : null;
+  return findMeasuringFraction(value);
 }
 
 /** Rounds to an exact eighth or a measuring fraction within 3% when `allowFraction` is true, otherwise to a decimal. */

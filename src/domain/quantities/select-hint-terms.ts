@@ -1,7 +1,7 @@
 import { createAmount, type NumericAmount } from './amount';
 import { convertValue, isAtLeast, OUNCES_PER_POUND, SPOON_LIMIT_TABLESPOONS } from './convert-amount';
 import { type FormatOptions, roundQuantityForDisplay } from './format-measurement';
-import { FRACTION_TOLERANCE, MEASURING_FRACTIONS } from './format-number';
+import { findMeasuringFraction, FRACTION_TOLERANCE, MEASURING_FRACTIONS } from './format-number';
 import { isWithinTolerance, roundToStep } from './rounding';
 import { type UnitCode, UNITS } from './units';
 
@@ -47,13 +47,11 @@ function expressInSpoons(amount: NumericAmount, [teaspoon, tablespoon]: SpoonUni
 
 function expressInCups(amount: NumericAmount): HintTerms {
   const cups = getValueIn(amount, 'us_cup');
-  const measures = MEASURING_FRACTIONS.map((fraction) => Math.floor(cups) + fraction);
-  const nearest = measures.reduce((best, measure) =>
-    Math.abs(cups - measure) < Math.abs(cups - best) ? measure : best,
-  );
-  if (isWithinTolerance(cups, nearest, FRACTION_TOLERANCE)) return [createAmount(nearest, 'us_cup')];
+  const nearestFraction = findMeasuringFraction(cups);
+  if (nearestFraction !== null) return [createAmount(Math.floor(cups) + nearestFraction, 'us_cup')];
   if (cups < SMALLEST_CUP) return expressInSpoons(amount, US_SPOONS);
 
+  const measures = MEASURING_FRACTIONS.map((fraction) => Math.floor(cups) + fraction);
   const largestMeasure = Math.max(...measures.filter((measure) => measure <= cups));
   const tablespoons = roundToStep(convertValue(cups - largestMeasure, 'us_cup', 'us_tbsp'), 1 / 2);
   const terms = [createAmount(largestMeasure, 'us_cup'), createAmount(tablespoons, 'us_tbsp')];

@@ -15,34 +15,33 @@ import { Touchable } from './touchable';
 /** Carries the displayed amount past the row's static views, so that a new scale re-renders only its texts. */
 const AmountContext = createContext<{ measurement: string; hint: string | null }>({ measurement: '', hint: null });
 
-interface ControlProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityHint' | 'onPress'> {
-  row: IngredientRow;
-}
+type ControlProps = Pick<PressableProps, 'role' | 'aria-checked' | 'accessibilityHint' | 'onPress'>;
 
-interface IngredientItemProps extends ControlProps, SegmentPosition {
-  colour: RowColour | null;
+interface IngredientItemProps extends ControlProps {
+  item: SegmentPosition & { row: IngredientRow };
+  defaultColour: RowColour | null;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** A pressable ingredient row at the displayed scale. A checked row is struck through. */
 export function IngredientItem({
-  colour,
-  isFirst,
-  isLast,
+  item: { row, isFirst, isLast },
+  defaultColour,
   leading,
   trailing,
   ...controlProps
 }: IngredientItemProps): ReactNode {
+  const colour = row.colour ?? defaultColour;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} colour={colour}>
-      <IngredientControl {...controlProps}>
+      <IngredientControl row={row} {...controlProps}>
         {leading}
         <View style={INGREDIENT_ROW_STYLES.summary}>
           <QuantityFade>
             <DisplayedQuantity isOnColouredRow={colour !== null} />
           </QuantityFade>
-          <DisplayedTexts row={controlProps.row} isStruckThrough={controlProps['aria-checked'] === true} />
+          <DisplayedTexts row={row} isStruckThrough={controlProps['aria-checked'] === true} />
         </View>
         {trailing}
       </IngredientControl>
@@ -50,7 +49,10 @@ export function IngredientItem({
   );
 }
 
-function IngredientControl({ row, ...touchableProps }: ControlProps & { children: ReactNode }): ReactNode {
+function IngredientControl({
+  row,
+  ...touchableProps
+}: ControlProps & { row: IngredientRow; children: ReactNode }): ReactNode {
   const displayed = useDisplayedIngredient(row);
   return (
     <AmountContext value={displayed}>

@@ -51,10 +51,8 @@ function ChecklistItem({ item, isChecked, onToggle }: ChecklistItemProps): React
   if (item.kind === 'step') return null;
   return (
     <IngredientItem
-      row={item.row}
-      isFirst={item.isFirst}
-      isLast={item.isLast}
-      colour={item.row.colour ?? rowColourDefault}
+      item={item}
+      defaultColour={rowColourDefault}
       role="checkbox"
       aria-checked={isChecked}
       leading={

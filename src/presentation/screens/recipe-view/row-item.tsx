@@ -22,10 +22,8 @@ export function RowItem({ item, defaultColour, onIngredientPress }: RowItemProps
     case 'ingredient':
       return (
         <IngredientItem
-          row={item.row}
-          isFirst={item.isFirst}
-          isLast={item.isLast}
-          colour={item.row.colour ?? defaultColour}
+          item={item}
+          defaultColour={defaultColour}
           accessibilityHint="Shows this amount in other units"
           trailing={<Icon name="swap-horizontal-outline" size={18} colour="textSecondary" />}
           onPress={() => onIngredientPress(item.row)}
